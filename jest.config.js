@@ -1,0 +1,41 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'expo',
+  '@expo',
+  'three',
+  'unicode-segmenter',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/.cache'],
+    setupFiles: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupGl.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    // Only the app shell and the device services depend on the platform.
+    createProject('android', [
+      '<rootDir>/app/**/*.test.{ts,tsx}',
+      '<rootDir>/services/**/*[dD]evice*.test.{ts,tsx}',
+    ]),
+  ],
+};
