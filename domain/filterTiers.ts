@@ -1,0 +1,23 @@
+/** The tier of every filter. imaging/ holds each filter's rendering parameters. */
+export const FILTER_TIERS = {
+  original: 'free',
+  vivid: 'free',
+  warm: 'free',
+  cool: 'free',
+  faded: 'free',
+  mono: 'free',
+  comic: 'pro',
+  halftone: 'pro',
+  duotone: 'pro',
+  risograph: 'pro',
+  pixel: 'pro',
+  poster: 'pro',
+  sketch: 'pro',
+  neon: 'pro',
+} as const satisfies Record<string, 'free' | 'pro'>;
+
+export type FilterId = keyof typeof FILTER_TIERS;
+
+export function isFreeFilter(filterId: string): boolean {
+  return FILTER_TIERS[filterId as FilterId] === 'free';
+}

@@ -1,0 +1,36 @@
+import { isFreeFilter } from './filterTiers';
+import type { StickerStyle } from './records';
+
+export const DEFAULT_STYLE: StickerStyle = {
+  filterId: 'original',
+  outlineWidth: 0,
+  outlineColor: '#FFFFFF',
+  shadowOpacity: 0,
+  shadowOffset: { x: 6, y: 10 },
+  text: null,
+  textFont: 'fredoka',
+  frame: 'none',
+  material: 'none',
+};
+
+/** Only visible styling counts: an outline color with width 0 changes no pixel. */
+export function hasProStyling(style: StickerStyle): boolean {
+  return (
+    !isFreeFilter(style.filterId) ||
+    style.outlineWidth > 0 ||
+    style.shadowOpacity > 0 ||
+    Boolean(style.text?.trim()) ||
+    style.frame !== 'none' ||
+    style.material !== 'none'
+  );
+}
+
+export function removeProStyling({ filterId }: StickerStyle): StickerStyle {
+  return isFreeFilter(filterId) ? { ...DEFAULT_STYLE, filterId } : DEFAULT_STYLE;
+}
+
+/** Returns the value for `Sticker.style`: null for a plain cutout. */
+export function normalizeStyle(style: StickerStyle): StickerStyle | null {
+  if (hasProStyling(style)) return style;
+  return style.filterId === DEFAULT_STYLE.filterId ? null : removeProStyling(style);
+}

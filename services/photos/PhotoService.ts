@@ -1,0 +1,3 @@
+export interface PhotoService {
+  STARTER?: never;
+}

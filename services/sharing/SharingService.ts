@@ -1,0 +1,3 @@
+export interface SharingService {
+  STARTER?: never;
+}

@@ -1,0 +1,3 @@
+export interface SyncPlatform {
+  STARTER?: never;
+}

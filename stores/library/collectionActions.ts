@@ -1,0 +1,5 @@
+import type { LibraryContext } from './libraryDatabase';
+
+export function createCollectionActions(_context: LibraryContext) {
+  return {}; // STARTER
+}
