@@ -1,0 +1,5 @@
+import { CollectionList } from '@/features/collections/CollectionList';
+
+export function CollectionsScreen() {
+  return <CollectionList />;
+}

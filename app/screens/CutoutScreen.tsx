@@ -1,0 +1,5 @@
+import { CutoutWorkspace } from '@/features/cutout/CutoutWorkspace';
+
+export function CutoutScreen() {
+  return <CutoutWorkspace />;
+}

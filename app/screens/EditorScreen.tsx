@@ -1,0 +1,5 @@
+import { StickerEditor } from '@/features/editor/StickerEditor';
+
+export function EditorScreen() {
+  return <StickerEditor />;
+}

@@ -1,0 +1,5 @@
+import { LicenseList } from '@/features/settings/LicenseList';
+
+export function LicensesScreen() {
+  return <LicenseList />;
+}

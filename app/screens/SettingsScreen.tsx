@@ -1,0 +1,5 @@
+import { SettingsList } from '@/features/settings/SettingsList';
+
+export function SettingsScreen() {
+  return <SettingsList />;
+}

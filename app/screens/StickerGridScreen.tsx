@@ -1,0 +1,5 @@
+import { StickerGrid } from '@/features/sticker-grid/StickerGrid';
+
+export function StickerGridScreen() {
+  return <StickerGrid />;
+}

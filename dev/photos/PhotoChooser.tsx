@@ -1,0 +1,5 @@
+import type { PreviewPhotos } from './previewPhotos';
+
+export function PhotoChooser(_props: { photos: PreviewPhotos }) {
+  return null; // STARTER
+}

@@ -1,0 +1,10 @@
+export const LANGUAGES = ['en', 'es', 'tr'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  tr: 'Türkçe',
+};

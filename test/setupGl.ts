@@ -1,0 +1,1 @@
+// STARTER: Jest has no GL context.
