@@ -1,6 +1,6 @@
 import type { Camera, Library, Sticker } from './records';
 
-const NO_STICKERS: readonly Sticker[] = [];
+export const NO_STICKERS: readonly Sticker[] = [];
 
 /** Caches `derive` per argument identity. Tables are immutable, so an entry is never stale. */
 export function memoizeByIdentity<Input extends object, Output>(derive: (input: Input) => Output) {
@@ -34,6 +34,14 @@ export function requireLiveRecord<Versioned extends { deleted: boolean }>(
   return record;
 }
 
+/** Ties are broken by ID, so every device shows the same order. */
+export function compareNewestFirst(
+  a: { id: string; createdAt: number },
+  b: { id: string; createdAt: number },
+): number {
+  return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
+}
+
 const sortCameras = memoizeByIdentity((table: Library['cameras']) =>
   listLiveRecords(table).sort(
     (a, b) => a.sortIndex - b.sortIndex || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
@@ -41,7 +49,7 @@ const sortCameras = memoizeByIdentity((table: Library['cameras']) =>
 );
 
 const sortStickers = memoizeByIdentity((table: Library['stickers']) =>
-  listLiveRecords(table).sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1)),
+  listLiveRecords(table).sort(compareNewestFirst),
 );
 
 const groupStickersByCamera = memoizeByIdentity((table: Library['stickers']) => {

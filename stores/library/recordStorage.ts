@@ -2,6 +2,10 @@ import type { z } from 'zod';
 import { RECORD_SCHEMAS, TABLE_NAMES, type RecordChanges, type TableName } from '@/domain/records';
 import { KEY_PREFIX, parseJson, type KeyValueStorage } from '@/services/keyValue/KeyValueStorage';
 
+// AsyncStorage merges concurrent multiGet calls and removes duplicate keys with indexOf, which is
+// quadratic in the number of pending keys. Batches must therefore be small and sequential.
+const READ_BATCH_SIZE = 250;
+
 export interface StoredRecords {
   records: RecordChanges;
   /** Keys whose values failed validation. */
@@ -10,6 +14,15 @@ export interface StoredRecords {
 
 export function getRecordKey(tableName: TableName, id: string): string {
   return `${KEY_PREFIX}${tableName}/${id}`;
+}
+
+/** Reads any number of keys, in time that is linear in `keys.length`. */
+export async function readEntries(storage: KeyValueStorage, keys: readonly string[]) {
+  const entries: (readonly [string, string | null])[] = [];
+  for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
+    entries.push(...(await storage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE))));
+  }
+  return entries;
 }
 
 export async function readRecords(storage: KeyValueStorage): Promise<StoredRecords> {
@@ -21,7 +34,7 @@ export async function readRecords(storage: KeyValueStorage): Promise<StoredRecor
     const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
     const schema: z.ZodType<{ id: string }> = RECORD_SCHEMAS[tableName];
     records[tableName] = [];
-    for (const [key, text] of keys.length > 0 ? await storage.multiGet(keys) : []) {
+    for (const [key, text] of await readEntries(storage, keys)) {
       const record = parseJson(text ?? '', schema);
       if (record && key === keyPrefix + record.id) records[tableName].push(record);
       else unreadableKeys.push(key);
