@@ -2,32 +2,31 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SWATCH_COLORS } from '@/constants';
 import type { Camera } from '@/domain/records';
 
-/** A flat miniature of a camera in its colors. */
-export function CameraBadge({ camera }: { camera: Camera }) {
+/** A flat picture of a camera in its colors. */
+export function CameraBadge({ camera, width = 44 }: { camera: Camera; width?: number }) {
+  const { bodyColor, accentColor } = camera;
   return (
-    <View style={[styles.body, { backgroundColor: camera.bodyColor }]}>
+    <View style={[styles.body, { width, borderRadius: width / 6, backgroundColor: bodyColor }]}>
       <View style={styles.topPlate} />
-      <View style={[styles.lens, { borderColor: camera.accentColor }]} />
+      <View style={[styles.lens, { borderWidth: width / 14, borderColor: accentColor }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: {
-    width: 44,
-    height: 32,
+    aspectRatio: 11 / 8,
     alignItems: 'center',
+    justifyContent: 'space-between',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: 'rgba(128, 128, 128, 0.3)',
-    borderRadius: RADIUS.sm,
   },
-  topPlate: { alignSelf: 'stretch', height: 7, backgroundColor: SWATCH_COLORS.cream },
+  topPlate: { alignSelf: 'stretch', height: '23%', backgroundColor: SWATCH_COLORS.cream },
   lens: {
-    width: 18,
-    height: 18,
-    marginTop: 2,
-    borderWidth: 3,
+    width: '42%',
+    aspectRatio: 1,
+    marginBottom: '7%',
     borderRadius: RADIUS.pill,
     backgroundColor: SWATCH_COLORS.charcoal,
   },

@@ -20,15 +20,21 @@ export function createPreferencesStore(storage: KeyValueStorage) {
     currentCameraId: null,
   }));
 
+  /** Applies at once, and rejects if the preferences could not be stored. */
+  function updatePreferences(fields: Partial<Preferences>): Promise<void> {
+    store.setState(fields);
+    return storedPreferences.writeValue(store.getState());
+  }
+
   return {
     ...store,
+    updatePreferences,
     async loadPreferences(): Promise<void> {
       store.setState((await storedPreferences.readValue()) ?? {});
     },
-    /** Applies at once, and rejects if the preferences could not be stored. */
-    updatePreferences(fields: Partial<Preferences>): Promise<void> {
-      store.setState(fields);
-      return storedPreferences.writeValue(store.getState());
+    /** A failed write only changes which camera the next launch shows, so it is not reported. */
+    selectCamera(currentCameraId: string): void {
+      updatePreferences({ currentCameraId }).catch(console.warn);
     },
   };
 }

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CameraBadge } from '@/components/CameraBadge';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants';
+import type { Camera } from '@/domain/records';
+
+/** Replaces the 3D model when GL fails to start. */
+export function ModelFallback({ camera }: { camera: Camera }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.container}>
+      <CameraBadge camera={camera} width={176} />
+      <Text variant="footnote" align="center" isInBar>
+        {t('shelf.modelUnavailable')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+  },
+});
