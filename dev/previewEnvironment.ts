@@ -5,6 +5,7 @@ import type { DevEnvironment } from './DevEnvironment';
 import { FakeBillingService } from './FakeBillingService';
 import { createPreviewFonts } from './fonts/previewFonts';
 import { createPreviewPhotos, type PreviewPhotos } from './photos/previewPhotos';
+import { loadSampleLibrary } from './sampleLibrary';
 import { seedLibrary, type CameraSeed, type SeededCamera } from './seedLibrary';
 import { createPreviewSharing, type PreviewSharing } from './sharing/previewSharing';
 import { openBrowserFileStorage } from './storage/browserFileStorage';
@@ -15,6 +16,7 @@ export interface PreviewEnvironment extends DevEnvironment {
   preview: { photos: PreviewPhotos; sharing: PreviewSharing };
   stores: AppStores;
   seedLibrary(cameras: CameraSeed[]): Promise<SeededCamera[]>;
+  loadSampleLibrary(): Promise<void>;
 }
 
 declare global {
@@ -48,6 +50,7 @@ export async function createPreviewEnvironment(deviceName: string): Promise<Prev
     preview,
     stores: getStores(services),
     seedLibrary: (cameras) => seedLibrary(services, cameras),
+    loadSampleLibrary: () => loadSampleLibrary(services),
   };
   return globalThis.peelcam;
 }

@@ -25,8 +25,8 @@ test('shelf without GL', async ({ page }) => {
   await page.addInitScript(() => {
     const { getContext } = HTMLCanvasElement.prototype;
     Object.assign(HTMLCanvasElement.prototype, {
-      getContext(this: HTMLCanvasElement, kind: string, options: unknown) {
-        return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
+      getContext(this: HTMLCanvasElement, kind: string, ...options: unknown[]) {
+        return kind.startsWith('webgl') ? null : Reflect.apply(getContext, this, [kind, ...options]);
       },
     });
   });
