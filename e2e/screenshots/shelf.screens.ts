@@ -26,7 +26,9 @@ test('shelf without GL', async ({ page }) => {
     const { getContext } = HTMLCanvasElement.prototype;
     Object.assign(HTMLCanvasElement.prototype, {
       getContext(this: HTMLCanvasElement, kind: string, ...options: unknown[]) {
-        return kind.startsWith('webgl') ? null : Reflect.apply(getContext, this, [kind, ...options]);
+        return kind.startsWith('webgl')
+          ? null
+          : Reflect.apply(getContext, this, [kind, ...options]);
       },
     });
   });
