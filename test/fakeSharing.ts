@@ -1,8 +1,27 @@
 import type { StorageServices } from '@/services/AppServices';
-import type { SharingService } from '@/services/sharing/SharingService';
+import type { PngFile, SharingService } from '@/services/sharing/SharingService';
 
-export type FakeSharing = SharingService;
+export interface FakeSharing extends SharingService {
+  sharedFiles: PngFile[];
+  savedFiles: PngFile[];
+  copiedFiles: PngFile[];
+  photosAccess: 'granted' | 'denied';
+}
 
+/** Records the files that leave the app. */
 export function createFakeSharing(_storage: StorageServices): FakeSharing {
-  return {} as FakeSharing; // STARTER
+  const fake: FakeSharing = {
+    sharedFiles: [],
+    savedFiles: [],
+    copiedFiles: [],
+    photosAccess: 'granted',
+    sharePngs: async (files) => void fake.sharedFiles.push(...files),
+    async saveToPhotos(file) {
+      if (fake.photosAccess === 'denied') return 'denied';
+      fake.savedFiles.push(file);
+      return 'saved';
+    },
+    copyToClipboard: async (file) => void fake.copiedFiles.push(file),
+  };
+  return fake;
 }

@@ -1,3 +1,13 @@
+export interface PngFile {
+  /** A result of `createFileName`. */
+  fileName: string;
+  bytes: Uint8Array;
+}
+
 export interface SharingService {
-  STARTER?: never;
+  /** Opens one share sheet after another, and resolves when the last one has closed. */
+  sharePngs(files: readonly PngFile[]): Promise<void>;
+  /** Adds the file to the photo library. Asks for add-only permission if it is needed. */
+  saveToPhotos(file: PngFile): Promise<'saved' | 'denied'>;
+  copyToClipboard(file: PngFile): Promise<void>;
 }

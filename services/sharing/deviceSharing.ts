@@ -1,6 +1,49 @@
+import * as Clipboard from 'expo-clipboard';
+import { File } from 'expo-file-system';
+import * as MediaLibrary from 'expo-media-library';
+import * as Sharing from 'expo-sharing';
+import { createId } from '@/domain/ids';
 import type { StorageServices } from '../AppServices';
-import type { SharingService } from './SharingService';
+import type { PngFile, SharingService } from './SharingService';
 
-export function createDeviceSharing(_platform: StorageServices): SharingService {
-  return {} as SharingService; // STARTER
+const SHARE_DIRECTORY = 'shares';
+const EXPORT_DIRECTORY = 'exports';
+
+export function createDeviceSharing({ cacheFiles }: StorageServices): SharingService {
+  /** Each file has its own subdirectory, so equal names do not collide. */
+  async function writeFile(directory: string, { fileName, bytes }: PngFile): Promise<string> {
+    const path = `${directory}/${createId()}/${fileName}`;
+    await cacheFiles.writeBytes(path, bytes);
+    return cacheFiles.getUri(path);
+  }
+
+  async function withTemporaryFile(file: PngFile, readFile: (uri: string) => Promise<unknown>) {
+    try {
+      await readFile(await writeFile(EXPORT_DIRECTORY, file));
+    } finally {
+      await cacheFiles.removeDirectory(EXPORT_DIRECTORY);
+    }
+  }
+
+  return {
+    async sharePngs(files) {
+      // An Android app may read a file after the sheet has closed, so it stays until the next share.
+      await cacheFiles.removeDirectory(SHARE_DIRECTORY);
+      for (const file of files) {
+        const uri = await writeFile(SHARE_DIRECTORY, file);
+        await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+      }
+    },
+
+    async saveToPhotos(file) {
+      const isWriteOnly = true;
+      const { granted } = await MediaLibrary.requestPermissionsAsync(isWriteOnly, []);
+      if (!granted) return 'denied';
+      await withTemporaryFile(file, (uri) => MediaLibrary.Asset.create(uri));
+      return 'saved';
+    },
+
+    copyToClipboard: (file) =>
+      withTemporaryFile(file, async (uri) => Clipboard.setImageAsync(await new File(uri).base64())),
+  };
 }
