@@ -5,7 +5,6 @@ export const JPEG_QUALITY = 0.95;
 
 export type PhotoFormat = 'jpg' | 'png';
 
-
 /** The size is upright and comes from the file's header. It is not positive if that is invalid. */
 export interface PickedPhoto extends Size {
   /** A temporary file, until `releasePhoto`. */
