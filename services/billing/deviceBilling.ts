@@ -1,6 +1,112 @@
-import type { StorageServices } from '../AppServices';
-import type { BillingService } from './BillingService';
+import NetInfo from '@react-native-community/netinfo';
+import { Linking } from 'react-native';
+import { getBillingModule, type NativeTransaction } from '@/modules/billing';
+import {
+  createEntitlement,
+  PLANS,
+  type BillingService,
+  type Entitlement,
+  type Plan,
+  type Product,
+  type PurchaseResult,
+} from './BillingService';
+import { SUBSCRIPTION_MANAGEMENT_URL } from './platformStore';
 
-export function createDeviceBilling(_platform: StorageServices): BillingService {
-  return {} as BillingService; // STARTER
+/** Each plan is a product of its own, because a Google Play purchase does not name its base plan. */
+export const PRODUCT_IDS: Record<Plan, string> = {
+  annual: 'app.peelcam.pro.annual',
+  monthly: 'app.peelcam.pro.monthly',
+};
+
+function grantsPro({ state }: NativeTransaction): boolean {
+  return state === 'purchased';
+}
+
+function deriveEntitlement(transactions: NativeTransaction[]): Entitlement {
+  const subscriptions = PLANS.flatMap((plan) =>
+    transactions
+      .filter((transaction) => transaction.productId === PRODUCT_IDS[plan])
+      .filter(grantsPro)
+      .map(({ expiresAt }) => ({ plan, expiresAt: expiresAt ?? null })),
+  );
+  return createEntitlement(subscriptions[0] ?? null);
+}
+
+/** A failure does not withhold Pro: the transaction stays unfinished, and the next query retries. */
+async function finishTransactions(transactions: NativeTransaction[]): Promise<void> {
+  for (const { id, state, isFinished } of transactions) {
+    if (isFinished || (state !== 'purchased' && state !== 'inactive')) continue;
+    await getBillingModule().finishTransaction(id).catch(console.warn);
+  }
+}
+
+async function getProducts(): Promise<Product[]> {
+  const nativeProducts = await getBillingModule().queryProducts(Object.values(PRODUCT_IDS));
+  const products = PLANS.flatMap((plan) =>
+    nativeProducts
+      .filter(({ productId }) => productId === PRODUCT_IDS[plan])
+      .map(({ displayPrice, price }) => ({ plan, displayPrice, price })),
+  );
+  if (products.length === 0) {
+    throw new Error(`The store sells none of ${Object.values(PRODUCT_IDS).join(', ')}.`);
+  }
+  return products;
+}
+
+async function getEntitlement(): Promise<Entitlement> {
+  // Offline, both stores answer from a local cache, which must not count as a check.
+  const { isConnected } = await NetInfo.fetch();
+  if (isConnected === false) throw new Error('The store is unreachable: the device is offline.');
+
+  const transactions = await getBillingModule().queryTransactions();
+  await finishTransactions(transactions);
+  const entitlement = deriveEntitlement(transactions);
+  // A connection without Internet access also gives an empty list, but fails a product query.
+  if (!entitlement.isPro) await getBillingModule().queryProducts(Object.values(PRODUCT_IDS));
+  return entitlement;
+}
+
+async function purchasePlan(plan: Plan): Promise<PurchaseResult> {
+  // Google Play would sell the second plan to a subscriber of the first, and bill for both.
+  const existingEntitlement = await getEntitlement();
+  if (existingEntitlement.isPro) return { status: 'purchased', entitlement: existingEntitlement };
+
+  const { outcome, transactions } = await getBillingModule().purchaseProduct(PRODUCT_IDS[plan]);
+  if (outcome === 'cancelled') return { status: 'cancelled' };
+  if (outcome === 'pending' || transactions.some(({ state }) => state === 'pending')) {
+    return { status: 'pending' };
+  }
+  await finishTransactions(transactions);
+  const entitlement =
+    outcome === 'alreadyOwned' ? await getEntitlement() : deriveEntitlement(transactions);
+  if (!entitlement.isPro) {
+    throw new Error(`The purchase of ${PRODUCT_IDS[plan]} gave no active, verified transaction.`);
+  }
+  return { status: 'purchased', entitlement };
+}
+
+async function restorePurchases(): Promise<Entitlement | null> {
+  const isSynced = await getBillingModule().syncTransactions();
+  return isSynced ? getEntitlement() : null;
+}
+
+function onEntitlementChange(listener: (entitlement: Entitlement) => void): () => void {
+  let eventCount = 0;
+  const subscription = getBillingModule().addListener('onTransactionsChange', async () => {
+    const eventNumber = ++eventCount;
+    const entitlement = await getEntitlement().catch(() => null);
+    if (entitlement && eventNumber === eventCount) listener(entitlement);
+  });
+  return () => subscription.remove();
+}
+
+export function createDeviceBilling(_storage?: unknown): BillingService {
+  return {
+    getProducts,
+    purchasePlan,
+    restorePurchases,
+    getEntitlement,
+    onEntitlementChange,
+    openSubscriptionManagement: () => Linking.openURL(SUBSCRIPTION_MANAGEMENT_URL),
+  };
 }

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { RADIUS, SPACING } from '@/constants';
+import { createThemedStyles } from '@/context/theme';
+
+const BENEFITS = [
+  { id: 'unlimited', icon: 'camera' },
+  { id: 'editor', icon: 'star' },
+  { id: 'filters', icon: 'aperture' },
+  { id: 'sync', icon: 'cloud' },
+] as const satisfies { id: string; icon: IconName }[];
+
+export function BenefitList() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="list" style={styles.list}>
+      {BENEFITS.map(({ id, icon }) => (
+        <View key={id} role="listitem" style={styles.benefit}>
+          <View style={styles.iconCircle}>
+            <Icon name={icon} size={15} color="onPro" />
+          </View>
+          <Text style={styles.label}>{t(`paywall.benefit.${id}`)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  iconCircle: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.pro,
+  },
+  label: { flexShrink: 1 },
+}));
