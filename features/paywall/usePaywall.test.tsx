@@ -50,7 +50,7 @@ async function openPaywall(reason: PaywallReason, callCount = 1) {
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 test('the close button resolves to dismissed', async () => {
