@@ -1,5 +1,4 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } =
-  require('../app.json').expo;
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
 
 // Only serves JavaScript. Native projects are generated from the root configuration.
 module.exports = {
