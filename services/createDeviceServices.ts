@@ -18,7 +18,7 @@ export function createDeviceServices(): AppServices {
   };
   return {
     ...storage,
-    billing: createDeviceBilling(storage),
+    billing: createDeviceBilling(),
     fonts: createDeviceFonts(storage),
     haptics: createDeviceHaptics(),
     photos: createDevicePhotos(storage),
