@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants';
+import type { Collection, Sticker } from '@/domain/records';
+import { useStickerSheet } from '@/features/sticker-sheet/useStickerSheet';
+import { CollectionCover } from './CollectionCover';
+
+interface CollectionSummaryProps {
+  collection: Collection;
+  stickers: readonly Sticker[];
+  onChooseCover(): void;
+}
+
+export function CollectionSummary({ collection, stickers, onChooseCover }: CollectionSummaryProps) {
+  const { t } = useTranslation();
+  const openStickerSheet = useStickerSheet();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Touchable aria-label={t('collections.cover.choose')} onPress={onChooseCover}>
+          <CollectionCover collection={collection} style={styles.cover} />
+        </Touchable>
+        <View style={styles.texts}>
+          <Text role="heading" variant="title">
+            {collection.name}
+          </Text>
+          <Text color="textSecondary">{t('common.stickerCount', { count: stickers.length })}</Text>
+        </View>
+      </View>
+      <Button
+        label={t('collections.sheet.open')}
+        icon="printer"
+        onPress={() => openStickerSheet(collection.name, stickers)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.md,
+    marginHorizontal: SPACING.md,
+    marginVertical: SPACING.sm,
+    padding: SPACING.md,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  cover: { width: 88 },
+  texts: { flex: 1 },
+});
