@@ -1,14 +1,129 @@
-import type { Placement } from './records';
+import {
+  BODY,
+  getFaceLocation,
+  getFacePoint,
+  getPointDistance,
+  getSurfacePoint,
+  LENS,
+  wrapFacePoint,
+} from './cameraSurface';
+import { clampNumber } from './geometry';
+import type { CameraFace, Placement, Sticker } from './records';
 
-/** Returns placements for `count` more stickers on a camera that already has `existingPlacements`. */
+/** The longer side of a decal at scale 1, in model units. */
+export const DECAL_SIZE = 0.72;
+export const MAX_DECAL_COUNT = 96;
+
+export type PlacedSticker = Sticker & { placement: Placement };
+
+type Slot = [face: CameraFace, x: number, y: number, scale: number];
+
+/** In fill order. They clear the lens, the windows and the controls. */
+const SLOTS: Slot[] = [
+  ['front', -0.52, 0.1, 1.05],
+  ['front', -1.2, -0.6, 1.05],
+  ['front', -1.24, 0.14, 0.96],
+  ['front', -0.46, -0.66, 0.96],
+  ['front', 1.46, 0.22, 0.68],
+  ['front', 1.45, -0.74, 0.68],
+  ['back', -0.38, 0.08, 1],
+  ['back', 0.38, -0.62, 1],
+  ['back', 1.14, 0.1, 1],
+  ['back', -1.14, -0.62, 1],
+  ['back', 0.38, 0.12, 0.96],
+  ['back', -0.38, -0.66, 0.96],
+  ['back', -1.14, 0.12, 0.96],
+  ['back', 1.14, -0.66, 0.96],
+  ['left', 0, -0.6, 0.92],
+  ['right', 0.08, -0.62, 0.88],
+  ['left', 0, 0.1, 0.92],
+  ['right', 0.08, 0.08, 0.88],
+  ['top', -0.02, 0, 0.9],
+  ['top', 0.6, 0, 0.8],
+  ['back', -0.5, 0.77, 0.72],
+  ['back', 0.04, 0.78, 0.72],
+  ['back', 0.58, 0.77, 0.72],
+  ['front', -0.25, 0.78, 0.72],
+];
+
+const MAX_TILT_DEG = 12;
+/** How far a later layer lies from its slot's center, so that the layer below shows. */
+const LAYER_OFFSET = 0.13;
+/** A decal occupies a slot if their distance is below this fraction of the sum of their radii. */
+const OCCUPIED_DISTANCE_RATIO = 0.72;
+/** The fraction of a decal's radius that must clear the lens. Its corners are mostly transparent. */
+const LENS_CLEARANCE_RATIO = 0.85;
+/** Multiples of this angle never repeat and are evenly spread. */
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+
+const SLOT_CENTERS = SLOTS.map(([face, x, y]) => wrapFacePoint(face, x, y).position);
+
+/** Moves a placement that the lens would cover to the lens's rim. */
+export function avoidLens(placement: Placement): Placement {
+  if (placement.face !== 'front') return placement;
+  const { x, y } = getFacePoint(placement);
+  const minDistance = LENS.radius + (LENS_CLEARANCE_RATIO * DECAL_SIZE * placement.scale) / 2;
+  if (Math.hypot(x - LENS.x, y - LENS.y) >= minDistance) return placement;
+  const angle = Math.atan2(y - LENS.y, x - LENS.x);
+  // There is no room above or below the lens, so the decal slides along the rim to one side.
+  const maxY = BODY.height / 2 - (DECAL_SIZE * placement.scale) / 4;
+  const offsetY = clampNumber(LENS.y + minDistance * Math.sin(angle), -maxY, maxY) - LENS.y;
+  const offsetX = Math.sqrt(Math.max(0, minDistance ** 2 - offsetY ** 2));
+  const fitsOnRight = getFaceLocation('front', { x: LENS.x + offsetX, y }).u < 1;
+  const side = x > LENS.x && fitsOnRight ? 1 : -1;
+  const point = { x: LENS.x + side * offsetX, y: LENS.y + offsetY };
+  return { ...placement, ...getFaceLocation('front', point) };
+}
+
+function countOccupants(placements: readonly Placement[]): number[] {
+  const counts = SLOTS.map(() => 0);
+  for (const placement of placements) {
+    const { position } = getSurfacePoint(placement);
+    SLOTS.forEach((slot, index) => {
+      const radiusSum = (DECAL_SIZE * (slot[3] + placement.scale)) / 2;
+      const distance = getPointDistance(position, SLOT_CENTERS[index]);
+      if (distance < OCCUPIED_DISTANCE_RATIO * radiusSum) counts[index]++;
+    });
+  }
+  return counts;
+}
+
+function createSlotPlacement(slotIndex: number, layerIndex: number, placedAt: number): Placement {
+  const [face, x, y, scale] = SLOTS[slotIndex];
+  const angle = GOLDEN_ANGLE * (slotIndex + layerIndex);
+  const offset = layerIndex === 0 ? 0 : LAYER_OFFSET * scale;
+  const point = { x: x + offset * Math.cos(angle), y: y + offset * Math.sin(angle) };
+  const rotationDeg = Math.round(MAX_TILT_DEG * Math.sin(angle - 0.7));
+  return avoidLens({ ...getFaceLocation(face, point), rotationDeg, scale, placedAt });
+}
+
+/** Returns placements for `count` more stickers, each in the first of the least occupied slots. */
 export function createPlacements(
   existingPlacements: readonly Placement[],
   count: number,
   now: number,
 ): Placement[] {
+  const occupantCounts = countOccupants(existingPlacements);
+  const firstPlacedAt = existingPlacements.reduce(
+    (latest, { placedAt }) => Math.max(latest, placedAt + 1),
+    now,
+  );
   return Array.from({ length: count }, (_, offset) => {
-    const index = existingPlacements.length + offset;
-    const u = 0.15 + (index % 4) * 0.2;
-    return { face: 'front', u, v: 0.5, rotationDeg: 0, scale: 1, placedAt: now + offset };
+    const layerIndex = Math.min(...occupantCounts);
+    const slotIndex = occupantCounts.indexOf(layerIndex);
+    occupantCounts[slotIndex]++;
+    return createSlotPlacement(slotIndex, layerIndex, firstPlacedAt + offset);
   });
+}
+
+function hasPlacement(sticker: Sticker): sticker is PlacedSticker {
+  return sticker.placement !== null;
+}
+
+/** Returns the most recently placed stickers, which the body draws, from bottom to top. */
+export function listDrawnStickers(stickers: readonly Sticker[]): PlacedSticker[] {
+  return stickers
+    .filter(hasPlacement)
+    .sort((a, b) => a.placement.placedAt - b.placement.placedAt || (a.id < b.id ? -1 : 1))
+    .slice(-MAX_DECAL_COUNT);
 }

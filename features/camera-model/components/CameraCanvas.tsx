@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Canvas } from '@react-three/fiber';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import { useServices } from '@/context/services';
+import type { Camera } from '@/domain/records';
+import { GlBoundary } from './GlBoundary';
+import { ModelUnavailable } from './ModelUnavailable';
+import { SceneRenderer, type SceneContent } from './SceneRenderer';
+
+interface CameraCanvasProps extends Omit<SceneContent, 'appearance'> {
+  camera: Camera;
+  gesture: ComposedGesture;
+  /** Shown in place of the model if GL fails to start. Defaults to a flat picture. */
+  fallback?: ReactNode;
+  onFailure?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const ROTATION_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Shows the model. Only the focused screen has a canvas: Android destroys a hidden GL context. */
+export function CameraCanvas({ camera, gesture, fallback, onFailure, style, ...content }: CameraCanvasProps) {
+  const { t } = useTranslation();
+  const { documentFiles } = useServices();
+  const isFocused = useIsFocused();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [, setAnnouncedFace] = useState(() => content.orbit.getFace());
+
+  function rotateModel({ nativeEvent }: AccessibilityActionEvent) {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    setAnnouncedFace(content.orbit.turnToAdjacentFace(direction));
+  }
+
+  function showFallback() {
+    setHasFailed(true);
+    onFailure?.();
+  }
+
+  if (hasFailed) return <View style={style}>{fallback ?? <ModelUnavailable camera={camera} />}</View>;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('cameraModel.label', { name: camera.name })}
+        aria-valuetext={t(`cameraModel.face.${content.orbit.getFace()}`)}
+        accessibilityHint={t('cameraModel.hint')}
+        accessibilityActions={ROTATION_ACTIONS}
+        onAccessibilityAction={rotateModel}
+        collapsable={false}
+        style={style}
+      >
+        <View style={styles.canvas}>
+          {isFocused && (
+            <GlBoundary onError={showFallback}>
+              <Canvas frameloop="demand" flat>
+                <SceneRenderer {...content} appearance={camera} files={documentFiles} />
+              </Canvas>
+            </GlBoundary>
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On phones the canvas has a PanResponder that would claim every touch.
+  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,76 @@
+import type { CameraAppearance } from '@/domain/cameras';
+import type { CameraMaterial } from '@/domain/records';
+import { mixColors } from '../utils/colors';
+
+export type PaintName = 'body' | 'plate' | 'accent' | 'trim' | 'black' | 'glass' | 'flash' | 'lens';
+
+/** Every value is from 0 to 1. */
+export interface Finish {
+  /** Blurs reflections. */
+  roughness: number;
+  /** The strength of an uncolored reflective coat. */
+  coat: number;
+  metalness: number;
+  /** Light that scatters inside the material, which makes its shadows pale and saturated. */
+  scattering: number;
+  /** A pebbled texture. */
+  grain: number;
+  /** Fine horizontal lines. */
+  brushing: number;
+}
+
+export type Paint = Finish & { color: string };
+
+const SMOOTH = { roughness: 0, coat: 0, metalness: 0, scattering: 0, grain: 0, brushing: 0 };
+const LEATHERETTE = { ...SMOOTH, roughness: 1, coat: 0.1, grain: 1 };
+const SATIN = { ...SMOOTH, roughness: 0.7, coat: 0.25 };
+const LACQUER = { ...SMOOTH, roughness: 0.02, coat: 1 };
+const SATIN_METAL = { ...SMOOTH, roughness: 0.75, metalness: 0.7 };
+const BRUSHED_METAL = { ...SMOOTH, roughness: 0.42, coat: 0.2, metalness: 1, brushing: 1 };
+const CHROME = { ...SMOOTH, roughness: 0.2, metalness: 1 };
+const PLASTIC = { ...SMOOTH, roughness: 0.5, coat: 0.45, scattering: 1 };
+
+const WHITE = '#FFFFFF';
+const CHROME_TRIM = { ...CHROME, color: '#E6E6E4' };
+
+/** Returns the color that the body shows: pastel plastic lightens the chosen one. */
+export function getBodyTint(bodyColor: string, material: CameraMaterial): string {
+  return material === 'pastel' ? mixColors(bodyColor, WHITE, 0.3) : bodyColor;
+}
+
+export function getPaints({ bodyColor, accentColor, material }: CameraAppearance): Record<PaintName, Paint> {
+  const color = getBodyTint(bodyColor, material);
+  const paintsByMaterial = {
+    matte: {
+      body: { ...LEATHERETTE, color },
+      plate: { ...SATIN_METAL, color: '#E9E4D8' },
+      accent: { ...SATIN, color: accentColor },
+      trim: CHROME_TRIM,
+    },
+    gloss: {
+      body: { ...LACQUER, color },
+      plate: { ...LACQUER, color: '#EDE6D6' },
+      accent: { ...LACQUER, color: accentColor },
+      trim: CHROME_TRIM,
+    },
+    metal: {
+      body: { ...BRUSHED_METAL, color },
+      plate: { ...BRUSHED_METAL, color: '#D5D8DC' },
+      accent: { ...CHROME, roughness: 0.4, color: accentColor },
+      trim: CHROME_TRIM,
+    },
+    pastel: {
+      body: { ...PLASTIC, color },
+      plate: { ...PLASTIC, color: mixColors(bodyColor, '#FAF7F2', 0.82) },
+      accent: { ...PLASTIC, color: mixColors(accentColor, WHITE, 0.12) },
+      trim: { ...PLASTIC, scattering: 0.4, color: '#FAF7F2' },
+    },
+  };
+  return {
+    ...paintsByMaterial[material],
+    black: { ...SATIN, roughness: 0.45, color: '#1D1E20' },
+    glass: { ...LACQUER, color: '#12263A' },
+    flash: { ...LACQUER, metalness: 0.45, roughness: 0.2, color: '#F4F6F8' },
+    lens: { ...LACQUER, color: '#0A0C18' },
+  };
+}
