@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useServices } from '@/context/services';
@@ -20,7 +28,13 @@ export interface CameraStageProps {
 }
 
 /** The 3D camera with its decals. Dragging anywhere in this view rotates it. */
-export function CameraStage({ camera, onStickerPress, landingStickerId, onLandingEnd, ...canvasProps }: CameraStageProps) {
+export function CameraStage({
+  camera,
+  onStickerPress,
+  landingStickerId,
+  onLandingEnd,
+  ...canvasProps
+}: CameraStageProps) {
   const { haptics } = useServices();
   const { orbit, scene, sceneRef, isMotionReduced } = useCameraView();
   const [hasFailed, setHasFailed] = useState(false);
@@ -33,7 +47,8 @@ export function CameraStage({ camera, onStickerPress, landingStickerId, onLandin
     previousCamera.current = camera;
   }, [camera, orbit]);
 
-  const hasLanded = landingStickerId !== undefined && (hasFailed || landedStickerId === landingStickerId);
+  const hasLanded =
+    landingStickerId !== undefined && (hasFailed || landedStickerId === landingStickerId);
   const reportLandingEnd = useEffectEvent(() => onLandingEnd?.());
   useEffect(() => {
     if (hasLanded) reportLandingEnd();

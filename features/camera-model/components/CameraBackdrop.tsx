@@ -10,7 +10,9 @@ const TINT_PROFILE = [0, 0.25, 0.7, 1, 0.9, 0.45, 0.12, 0];
 /** Fills its parent with the theme's background, tinted by the camera's body color. */
 export function CameraBackdrop({ bodyColor }: { bodyColor: string }) {
   const { background } = useTheme().colors;
-  const [first, second, ...rest] = TINT_PROFILE.map((share) => mixColors(background, bodyColor, share * TINT_STRENGTH));
+  const [first, second, ...rest] = TINT_PROFILE.map((share) =>
+    mixColors(background, bodyColor, share * TINT_STRENGTH),
+  );
   return <LinearGradient colors={[first, second, ...rest]} style={styles.backdrop} />;
 }
 

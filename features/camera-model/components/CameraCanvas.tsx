@@ -2,7 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { Canvas } from '@react-three/fiber';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import { useServices } from '@/context/services';
 import type { Camera } from '@/domain/records';
@@ -22,7 +28,14 @@ interface CameraCanvasProps extends Omit<SceneContent, 'appearance'> {
 const ROTATION_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Shows the model. Only the focused screen has a canvas: Android destroys a hidden GL context. */
-export function CameraCanvas({ camera, gesture, fallback, onFailure, style, ...content }: CameraCanvasProps) {
+export function CameraCanvas({
+  camera,
+  gesture,
+  fallback,
+  onFailure,
+  style,
+  ...content
+}: CameraCanvasProps) {
   const { t } = useTranslation();
   const { documentFiles } = useServices();
   const isFocused = useIsFocused();
@@ -39,7 +52,8 @@ export function CameraCanvas({ camera, gesture, fallback, onFailure, style, ...c
     onFailure?.();
   }
 
-  if (hasFailed) return <View style={style}>{fallback ?? <ModelUnavailable camera={camera} />}</View>;
+  if (hasFailed)
+    return <View style={style}>{fallback ?? <ModelUnavailable camera={camera} />}</View>;
   return (
     <GestureDetector gesture={gesture}>
       <View

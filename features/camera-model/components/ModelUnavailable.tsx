@@ -5,16 +5,12 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/constants';
 import type { Camera } from '@/domain/records';
 
-const BADGE_SCALE = 3;
-
 /** A flat picture of the camera, for a phone on which GL does not start. */
 export function ModelUnavailable({ camera }: { camera: Camera }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
-      <View style={styles.badge}>
-        <CameraBadge camera={camera} />
-      </View>
+      <CameraBadge camera={camera} width={176} />
       <Text variant="footnote" align="center" isInBar>
         {t('cameraModel.unavailable')}
       </Text>
@@ -23,6 +19,11 @@ export function ModelUnavailable({ camera }: { camera: Camera }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  badge: { marginVertical: SPACING.xl, transform: [{ scale: BADGE_SCALE }] },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+  },
 });

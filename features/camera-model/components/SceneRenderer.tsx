@@ -24,7 +24,15 @@ const MAX_FRAME_SECONDS = 0.2;
 const RESIZE_FRAME_COUNT = 3;
 
 /** Runs inside the canvas: owns the scene, and draws it only when something has changed. */
-export function SceneRenderer({ appearance, stickers, selectedStickerId, landing, orbit, sceneRef, files }: SceneContent & { files: FileStorage }) {
+export function SceneRenderer({
+  appearance,
+  stickers,
+  selectedStickerId,
+  landing,
+  orbit,
+  sceneRef,
+  files,
+}: SceneContent & { files: FileStorage }) {
   const { gl, invalidate, size } = useThree();
   const [scene] = useState(() => new CameraScene(gl, orbit, files, invalidate));
   const isAnimating = useRef(false);
@@ -34,7 +42,10 @@ export function SceneRenderer({ appearance, stickers, selectedStickerId, landing
   useLayoutEffect(() => orbit.subscribe(invalidate), [orbit, invalidate]);
   useLayoutEffect(() => invalidate(RESIZE_FRAME_COUNT), [size.width, size.height, invalidate]);
   useLayoutEffect(() => scene.setAppearance(appearance), [scene, appearance]);
-  useLayoutEffect(() => scene.stickers.setStickers(stickers, selectedStickerId), [scene, stickers, selectedStickerId]);
+  useLayoutEffect(
+    () => scene.stickers.setStickers(stickers, selectedStickerId),
+    [scene, stickers, selectedStickerId],
+  );
   useLayoutEffect(() => scene.setLanding(landing), [scene, landing]);
 
   // Priority 1 replaces fiber's own render call. After a pause, `delta` is the length of the pause.

@@ -38,7 +38,11 @@ export function getBodyTint(bodyColor: string, material: CameraMaterial): string
   return material === 'pastel' ? mixColors(bodyColor, WHITE, 0.3) : bodyColor;
 }
 
-export function getPaints({ bodyColor, accentColor, material }: CameraAppearance): Record<PaintName, Paint> {
+export function getPaints({
+  bodyColor,
+  accentColor,
+  material,
+}: CameraAppearance): Record<PaintName, Paint> {
   const color = getBodyTint(bodyColor, material);
   const paintsByMaterial = {
     matte: {

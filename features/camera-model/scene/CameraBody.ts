@@ -22,7 +22,11 @@ const getGeometries = memoizeByIdentity((parts: Part[]) =>
 function createPaintedMeshes(parts: Part[], renderOrder: number): ShaderMesh[] {
   return getGeometries(parts).map(({ paint, geometry }) => {
     const fragmentShader = paint === 'lens' ? LENS_SHADER : PAINT_SHADER;
-    const material = new ShaderMaterial({ name: paint, vertexShader: VERTEX_SHADER, fragmentShader });
+    const material = new ShaderMaterial({
+      name: paint,
+      vertexShader: VERTEX_SHADER,
+      fragmentShader,
+    });
     return createMesh(geometry, material, renderOrder);
   });
 }

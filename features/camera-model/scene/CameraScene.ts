@@ -1,6 +1,21 @@
-import { Group, Matrix4, PerspectiveCamera, Raycaster, Scene, Vector2, Vector3, type WebGLRenderer } from 'three';
+import {
+  Group,
+  Matrix4,
+  PerspectiveCamera,
+  Raycaster,
+  Scene,
+  Vector2,
+  Vector3,
+  type WebGLRenderer,
+} from 'three';
 import type { CameraAppearance } from '@/domain/cameras';
-import { findNearestLocation, getBodyDistance, getFaceLocation, getSurfacePoint, type FaceLocation } from '@/domain/cameraSurface';
+import {
+  findNearestLocation,
+  getBodyDistance,
+  getFaceLocation,
+  getSurfacePoint,
+  type FaceLocation,
+} from '@/domain/cameraSurface';
 import type { Point, Size } from '@/domain/geometry';
 import type { FileStorage } from '@/services/files/FileStorage';
 import type { Orbit, Pose } from '../utils/Orbit';
@@ -29,7 +44,12 @@ export class CameraScene {
   private readonly wordmark = new Decal(renderWordmark(), 0);
   private readonly model = new Group();
   private readonly root = new Scene().add(this.model);
-  private readonly viewCamera = new PerspectiveCamera(20, 1, VIEW_DISTANCE - SCENE_RADIUS, VIEW_DISTANCE + SCENE_RADIUS);
+  private readonly viewCamera = new PerspectiveCamera(
+    20,
+    1,
+    VIEW_DISTANCE - SCENE_RADIUS,
+    VIEW_DISTANCE + SCENE_RADIUS,
+  );
   private viewSize: Size = { width: 1, height: 1 };
   private landing?: Landing;
 
@@ -40,7 +60,11 @@ export class CameraScene {
     private readonly requestFrame: () => void,
   ) {
     this.stickers = new StickerLayer(files, requestFrame);
-    this.wordmark.setPose({ ...getFaceLocation('front', { x: -0.11, y: 0.81 }), rotationDeg: 0, scale: 1.05 });
+    this.wordmark.setPose({
+      ...getFaceLocation('front', { x: -0.11, y: 0.81 }),
+      rotationDeg: 0,
+      scale: 1.05,
+    });
     this.wordmark.mesh.renderOrder = RENDER_ORDER.wordmark;
     this.model.add(this.body.group, this.wordmark.mesh, this.stickers.group);
     this.viewCamera.position.z = VIEW_DISTANCE;
@@ -83,7 +107,9 @@ export class CameraScene {
   findStickerAt(point: Point): string | undefined {
     const raycaster = this.createRaycaster(point);
     const hit = this.stickers.intersectStickers(raycaster);
-    return hit && hit.distance < this.body.getHardwareDistance(raycaster) ? hit.stickerId : undefined;
+    return hit && hit.distance < this.body.getHardwareDistance(raycaster)
+      ? hit.stickerId
+      : undefined;
   }
 
   /** Returns the location under `point`, or the nearest one if the point is beside the body. */
@@ -134,7 +160,10 @@ export class CameraScene {
   private createRaycaster({ x, y }: Point): Raycaster {
     const { width, height } = this.viewSize;
     const raycaster = new Raycaster();
-    raycaster.setFromCamera(new Vector2((2 * x) / width - 1, 1 - (2 * y) / height), this.viewCamera);
+    raycaster.setFromCamera(
+      new Vector2((2 * x) / width - 1, 1 - (2 * y) / height),
+      this.viewCamera,
+    );
     return raycaster;
   }
 }

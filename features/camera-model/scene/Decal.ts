@@ -1,4 +1,15 @@
-import { BufferAttribute, BufferGeometry, DataTexture, LinearFilter, LinearMipmapLinearFilter, PlaneGeometry, ShaderMaterial, Sphere, Vector3, type Vector2 } from 'three';
+import {
+  BufferAttribute,
+  BufferGeometry,
+  DataTexture,
+  LinearFilter,
+  LinearMipmapLinearFilter,
+  PlaneGeometry,
+  ShaderMaterial,
+  Sphere,
+  Vector3,
+  type Vector2,
+} from 'three';
 import { getFacePoint, getSurfacePoint, wrapFacePoint } from '@/domain/cameraSurface';
 import { DECAL_SIZE } from '@/domain/placement';
 import type { Placement } from '@/domain/records';
@@ -43,7 +54,10 @@ export class Decal {
   private readonly center = new Vector3();
   private readonly centerNormal = new Vector3();
 
-  constructor(private readonly image: DecalImage, shadowOpacity: number) {
+  constructor(
+    private readonly image: DecalImage,
+    shadowOpacity: number,
+  ) {
     this.texture = createTexture(image);
     const material = new ShaderMaterial({
       ...OVERLAY_PARAMETERS,
@@ -70,7 +84,11 @@ export class Decal {
     for (let index = 0; index < position.count; index++) {
       const x = (GRID_UVS[2 * index] - 0.5) * width * pixelSize;
       const y = (0.5 - GRID_UVS[2 * index + 1]) * height * pixelSize;
-      const point = wrapFacePoint(pose.face, origin.x + x * cos + y * sin, origin.y - x * sin + y * cos);
+      const point = wrapFacePoint(
+        pose.face,
+        origin.x + x * cos + y * sin,
+        origin.y - x * sin + y * cos,
+      );
       position.setXYZ(index, point.position.x, point.position.y, point.position.z);
       normal.setXYZ(index, point.normal.x, point.normal.y, point.normal.z);
     }

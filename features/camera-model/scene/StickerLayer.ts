@@ -25,7 +25,10 @@ export class StickerLayer {
   private selectedId?: string;
   private loading = Promise.resolve();
 
-  constructor(private readonly files: FileStorage, private readonly onChange: () => void) {}
+  constructor(
+    private readonly files: FileStorage,
+    private readonly onChange: () => void,
+  ) {}
 
   /** `selectedId` dims every other sticker. */
   setStickers(stickers: readonly Sticker[], selectedId?: string): void {
@@ -39,7 +42,8 @@ export class StickerLayer {
       if (!previous?.decal || previous.sticker.thumbPath !== sticker.thumbPath) return;
       previousEntries.delete(sticker.id);
       entry.decal = previous.decal;
-      if (previous.sticker.placement !== sticker.placement) this.moveDecal(sticker.id, sticker.placement);
+      if (previous.sticker.placement !== sticker.placement)
+        this.moveDecal(sticker.id, sticker.placement);
       this.resetDecal(sticker.id);
     });
     previousEntries.forEach(({ decal }) => decal?.dispose());
@@ -78,7 +82,9 @@ export class StickerLayer {
     const hits = [...this.entries.values()].flatMap(({ sticker, decal, stackIndex }) => {
       const [hit] = decal ? raycaster.intersectObject(decal.mesh) : [];
       if (!decal || !hit?.uv) return [];
-      const rank = decal.isOpaqueAt(hit.uv) ? stackIndex : -Math.hypot(hit.uv.x - 0.5, hit.uv.y - 0.5);
+      const rank = decal.isOpaqueAt(hit.uv)
+        ? stackIndex
+        : -Math.hypot(hit.uv.x - 0.5, hit.uv.y - 0.5);
       return { stickerId: sticker.id, distance: hit.distance, rank };
     });
     return hits.sort((a, b) => b.rank - a.rank)[0];

@@ -7,7 +7,12 @@ import { PREMULTIPLIED_RGBA } from './decalImages';
 /** expo-gl has no multisampled render targets, so edges are smoothed by downscaling. */
 const SUPERSAMPLING = 2;
 
-function readScenePixels(renderer: WebGLRenderer, scene: Scene, camera: Camera, { width, height }: Size) {
+function readScenePixels(
+  renderer: WebGLRenderer,
+  scene: Scene,
+  camera: Camera,
+  { width, height }: Size,
+) {
   const target = new WebGLRenderTarget(width, height);
   const pixels = new Uint8Array(4 * width * height);
   try {
@@ -21,10 +26,19 @@ function readScenePixels(renderer: WebGLRenderer, scene: Scene, camera: Camera, 
   return pixels;
 }
 
-export function capturePng(renderer: WebGLRenderer, scene: Scene, camera: Camera, size: Size): Uint8Array {
+export function capturePng(
+  renderer: WebGLRenderer,
+  scene: Scene,
+  camera: Camera,
+  size: Size,
+): Uint8Array {
   const sourceSize = { width: size.width * SUPERSAMPLING, height: size.height * SUPERSAMPLING };
   const data = Skia.Data.fromBytes(readScenePixels(renderer, scene, camera, sourceSize));
-  const source = Skia.Image.MakeImage({ ...sourceSize, ...PREMULTIPLIED_RGBA }, data, 4 * sourceSize.width);
+  const source = Skia.Image.MakeImage(
+    { ...sourceSize, ...PREMULTIPLIED_RGBA },
+    data,
+    4 * sourceSize.width,
+  );
   data.dispose();
   if (!source) throw new Error(`Cannot create a ${sourceSize.width} × ${sourceSize.height} image.`);
   const image = renderImage(size, (canvas) => {

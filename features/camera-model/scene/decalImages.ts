@@ -1,4 +1,12 @@
-import { AlphaType, ColorType, PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+} from '@shopify/react-native-skia';
 import type { Size } from '@/domain/geometry';
 import { MAX_DECAL_COUNT } from '@/domain/placement';
 import { memoizeByIdentity } from '@/domain/selectors';
@@ -20,7 +28,10 @@ const WORDMARK_PATH =
   'M155 4A14 14 0 1 0 155 24 M167 28L179 0L191 28M171 20H187 M206 28V0L219 20L232 0V28';
 
 function renderDecalImage(contentSize: Size, draw: (canvas: SkCanvas) => void): DecalImage {
-  const size = { width: contentSize.width + 2 * DECAL_MARGIN, height: contentSize.height + 2 * DECAL_MARGIN };
+  const size = {
+    width: contentSize.width + 2 * DECAL_MARGIN,
+    height: contentSize.height + 2 * DECAL_MARGIN,
+  };
   const image = renderImage(size, (canvas) => {
     canvas.translate(DECAL_MARGIN, DECAL_MARGIN);
     draw(canvas);

@@ -1,4 +1,13 @@
-import { CustomBlending, Mesh, OneFactor, OneMinusSrcAlphaFactor, Sphere, Vector3, type BufferGeometry, type ShaderMaterial } from 'three';
+import {
+  CustomBlending,
+  Mesh,
+  OneFactor,
+  OneMinusSrcAlphaFactor,
+  Sphere,
+  Vector3,
+  type BufferGeometry,
+  type ShaderMaterial,
+} from 'three';
 import { MAX_DECAL_COUNT } from '@/domain/placement';
 
 /**
@@ -27,7 +36,11 @@ export type ShaderMesh = Mesh<BufferGeometry, ShaderMaterial>;
 
 const MODEL_BOUNDS = new Sphere(new Vector3(), 3);
 
-export function createMesh(geometry: BufferGeometry, material: ShaderMaterial, renderOrder: number): ShaderMesh {
+export function createMesh(
+  geometry: BufferGeometry,
+  material: ShaderMaterial,
+  renderOrder: number,
+): ShaderMesh {
   // three would otherwise compute the bounds from every vertex, which is slow without a JIT.
   geometry.boundingSphere = MODEL_BOUNDS;
   const mesh = new Mesh(geometry, material);

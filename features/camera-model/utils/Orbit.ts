@@ -43,7 +43,10 @@ export class Orbit {
   private decayRate = TURN_RATE;
   private listener?: () => void;
 
-  constructor(face: CameraFace, private readonly isMotionReduced: boolean) {
+  constructor(
+    face: CameraFace,
+    private readonly isMotionReduced: boolean,
+  ) {
     this.pose = this.target = { ...FACE_VIEWS[face], zoom: 1 };
   }
 
@@ -64,8 +67,11 @@ export class Orbit {
   /** Returns the face that dominates the view once the motion has ended. */
   getFace(): CameraFace {
     if (this.target.pitch > TOP_VIEW_MIN_PITCH) return 'top';
-    const getOffset = (face: CameraFace) => Math.abs(wrapAngle(FACE_VIEWS[face].yaw - this.target.yaw));
-    return CAMERA_FACES.filter((face) => face !== 'top').sort((a, b) => getOffset(a) - getOffset(b))[0];
+    const getOffset = (face: CameraFace) =>
+      Math.abs(wrapAngle(FACE_VIEWS[face].yaw - this.target.yaw));
+    return CAMERA_FACES.filter((face) => face !== 'top').sort(
+      (a, b) => getOffset(a) - getOffset(b),
+    )[0];
   }
 
   stopMotion(): void {
@@ -85,7 +91,11 @@ export class Orbit {
   /** Continues a drag that ended at `velocityX` points per second. */
   startInertia(velocityX: number): void {
     if (this.isMotionReduced) return;
-    const velocity = clampNumber(velocityX * RADIANS_PER_POINT, -MAX_YAW_VELOCITY, MAX_YAW_VELOCITY);
+    const velocity = clampNumber(
+      velocityX * RADIANS_PER_POINT,
+      -MAX_YAW_VELOCITY,
+      MAX_YAW_VELOCITY,
+    );
     this.animateTo({ yaw: this.pose.yaw + velocity / INERTIA_RATE }, INERTIA_RATE);
   }
 

@@ -7,13 +7,19 @@ export function parseHexColor(hexColor: string): Rgb {
 }
 
 export function formatHexColor(channels: Rgb): string {
-  const digits = channels.map((channel) => Math.round(channel * 255).toString(16).padStart(2, '0'));
+  const digits = channels.map((channel) =>
+    Math.round(channel * 255)
+      .toString(16)
+      .padStart(2, '0'),
+  );
   return `#${digits.join('').toUpperCase()}`;
 }
 
 /** Returns `baseColor` at `fraction` 0 and `otherColor` at 1. */
 export function mixColors(baseColor: string, otherColor: string, fraction: number): string {
   const other = parseHexColor(otherColor);
-  const channels = parseHexColor(baseColor).map((base, index) => base + (other[index] - base) * fraction);
+  const channels = parseHexColor(baseColor).map(
+    (base, index) => base + (other[index] - base) * fraction,
+  );
   return formatHexColor(channels as Rgb);
 }

@@ -1,4 +1,4 @@
-import { BODY, BODY_CORE, LENS } from '@/domain/cameraSurface';
+import { BODY, BODY_CORE } from '@/domain/cameraSurface';
 import { FRONT_Z } from '../../config/dimensions';
 import { formatFloats, LIGHTING } from './lighting';
 

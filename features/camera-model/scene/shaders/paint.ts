@@ -39,8 +39,10 @@ export const PAINT_SHADER = /* glsl */ `
     vec3 toEye = normalize(-vViewPosition);
     vec3 reflected = reflect(-toEye, normal);
     float fresnel = pow(1.0 - clamp(dot(normal, toEye), 0.0, 1.0), 4.0);
-    float softBoxes = getSoftBoxes(reflected, roughness);
-    float room = getRoom(reflected, roughness);
+    // A reflection that is narrower than a pixel would sparkle, so tight curves are rougher.
+    float blur = min(1.0, max(roughness, sqrt(2.5 * length(fwidth(normal)))));
+    float softBoxes = getSoftBoxes(reflected, blur);
+    float room = getRoom(reflected, blur);
     float shade = getShade();
     vec3 albedo = pow(color, vec3(2.2)) * getTexture();
 
