@@ -28,3 +28,11 @@ export async function choosePhotoFile(page: Page, name: string, buffer: Buffer) 
   ]);
   await fileChooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
+
+/** Goes from the shelf to the Sticker Detail of the current camera's newest sticker. */
+export async function openNewestSticker(page: Page) {
+  await getButton(page, /^Sticker .*from /)
+    .first()
+    .click();
+  await getButton(page, 'Share').waitFor();
+}

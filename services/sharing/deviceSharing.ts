@@ -9,6 +9,11 @@ import type { PngFile, SharingService } from './SharingService';
 const SHARE_DIRECTORY = 'shares';
 const EXPORT_DIRECTORY = 'exports';
 
+/** Android's media library finds a file's MIME type only if its URI has no such punctuation. */
+function escapePunctuation(uri: string): string {
+  return uri.replace(/[!$&'+,;=@~]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
+}
+
 export function createDeviceSharing({ cacheFiles }: StorageServices): SharingService {
   /** Each file has its own subdirectory, so equal names do not collide. */
   async function writeFile(directory: string, { fileName, bytes }: PngFile): Promise<string> {
@@ -39,7 +44,7 @@ export function createDeviceSharing({ cacheFiles }: StorageServices): SharingSer
       const isWriteOnly = true;
       const { granted } = await MediaLibrary.requestPermissionsAsync(isWriteOnly, []);
       if (!granted) return 'denied';
-      await withTemporaryFile(file, (uri) => MediaLibrary.Asset.create(uri));
+      await withTemporaryFile(file, (uri) => MediaLibrary.Asset.create(escapePunctuation(uri)));
       return 'saved';
     },
 

@@ -3,8 +3,9 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 const DEFAULT_TITLE = 'Peelcam';
 // File systems allow 255 bytes, and one UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_TITLE_CODE_UNITS = 80;
-// Control characters, bidirectional overrides, and the characters that some file system reserves.
-const RESERVED_CHARACTERS = /[\u0000-\u001F\u007F\u202A-\u202E\u2066-\u2069/\\:*?"<>|]/g;
+// Control characters, bidirectional overrides, the characters that some file system reserves, and
+// the three that expo-file-system leaves unescaped although java.net.URI rejects them.
+const RESERVED_CHARACTERS = /[\u0000-\u001F\u007F\u202A-\u202E\u2066-\u2069/\\:*?"<>|[\]^]/g;
 
 function truncateTitle(title: string): string {
   let truncatedTitle = '';

@@ -1,0 +1,73 @@
+import { FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+import type { Size } from '@/domain/geometry';
+import { decodeImage, encodePng, getImageSize, renderImage, resizeImage } from './images';
+
+export interface ExportLimits {
+  /** The exact length of the longer side. A smaller sticker is enlarged. */
+  longerSide: number;
+  /** Pads the shorter side with transparent pixels. */
+  isSquare: boolean;
+  maxBytes: number;
+}
+
+/** Distances between the color values that remain, from lossless to coarse. Each keeps white. */
+const COLOR_STEPS = [1, 3, 5, 8, 16, 32, 64];
+
+// Fewer distinct color values compress better. Alpha is unchanged, so edges stay smooth.
+const QUANTIZE_SHADER = `
+uniform shader image;
+uniform float colorStep;
+
+half4 main(float2 position) {
+  float4 color = image.eval(position);
+  float3 straightColor = color.rgb / max(color.a, 0.0001);
+  float3 quantizedColor = min(floor(straightColor / colorStep + 0.5) * colorStep, 1.0);
+  return half4(quantizedColor * color.a, color.a);
+}`;
+
+function scaleSize({ width, height }: Size, longerSide: number): Size {
+  const scale = longerSide / Math.max(width, height);
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Centers `image` in a PNG of `size`. */
+function encodeQuantizedPng(image: SkImage, size: Size, colorStep: number): Uint8Array {
+  const effect = Skia.RuntimeEffect.Make(QUANTIZE_SHADER);
+  if (!effect) throw new Error('Cannot compile QUANTIZE_SHADER.');
+  const { Decal } = TileMode;
+  const imageShader = image.makeShaderOptions(Decal, Decal, FilterMode.Nearest, MipmapMode.None);
+  const shader = effect.makeShaderWithChildren([colorStep / 255], [imageShader]);
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  const result = renderImage(size, (canvas) => {
+    canvas.translate(
+      Math.floor((size.width - image.width()) / 2),
+      Math.floor((size.height - image.height()) / 2),
+    );
+    canvas.drawPaint(paint);
+  });
+  const bytes = encodePng(result);
+  for (const resource of [result, paint, shader, imageShader, effect]) resource.dispose();
+  return bytes;
+}
+
+/** Resizes a sticker, and reduces its color precision only as far as `maxBytes` requires. */
+export function exportPng(pngBytes: Uint8Array, limits: ExportLimits): Uint8Array {
+  const { longerSide, isSquare, maxBytes } = limits;
+  const original = decodeImage(pngBytes);
+  const image = resizeImage(original, scaleSize(getImageSize(original), longerSide));
+  original.dispose();
+  const size = isSquare ? { width: longerSide, height: longerSide } : getImageSize(image);
+  try {
+    for (const colorStep of COLOR_STEPS) {
+      const bytes = encodeQuantizedPng(image, size, colorStep);
+      if (bytes.length <= maxBytes) return bytes;
+    }
+    throw new Error(`Cannot encode ${size.width} × ${size.height} pixels in ${maxBytes} bytes.`);
+  } finally {
+    image.dispose();
+  }
+}
