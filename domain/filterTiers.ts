@@ -18,6 +18,13 @@ export const FILTER_TIERS = {
 
 export type FilterId = keyof typeof FILTER_TIERS;
 
+export const FILTER_IDS = Object.keys(FILTER_TIERS) as FilterId[];
+
+/** A style that was synced from a newer version can name a filter that this one lacks. */
+export function resolveFilterId(filterId: string): FilterId {
+  return FILTER_IDS.find((id) => id === filterId) ?? 'original';
+}
+
 export function isFreeFilter(filterId: string): boolean {
   return FILTER_TIERS[filterId as FilterId] === 'free';
 }

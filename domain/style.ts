@@ -1,6 +1,9 @@
 import { isFreeFilter } from './filterTiers';
 import type { StickerStyle } from './records';
 
+/** In style units, on each axis and in both directions. */
+export const MAX_SHADOW_OFFSET = 24;
+
 export const DEFAULT_STYLE: StickerStyle = {
   filterId: 'original',
   outlineWidth: 0,
@@ -13,13 +16,18 @@ export const DEFAULT_STYLE: StickerStyle = {
   material: 'none',
 };
 
+/** Returns the text as it is drawn: one paragraph, or an empty string. */
+export function getVisibleText({ text }: StickerStyle): string {
+  return (text ?? '').replace(/\s+/g, ' ').trim();
+}
+
 /** Only visible styling counts: an outline color with width 0 changes no pixel. */
 export function hasProStyling(style: StickerStyle): boolean {
   return (
     !isFreeFilter(style.filterId) ||
     style.outlineWidth > 0 ||
     style.shadowOpacity > 0 ||
-    Boolean(style.text?.trim()) ||
+    getVisibleText(style) !== '' ||
     style.frame !== 'none' ||
     style.material !== 'none'
   );

@@ -5,6 +5,7 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkSurface,
 } from '@shopify/react-native-skia';
 import type { Size } from '@/domain/geometry';
 
@@ -26,10 +27,15 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-/** Draws on a CPU surface, whose snapshot, unlike a GPU one, is valid on every thread. */
-export function renderImage({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
+/** Returns a CPU surface, whose snapshot, unlike a GPU one, is valid on every thread. */
+export function createSurface({ width, height }: Size): SkSurface {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Cannot allocate a ${width} × ${height} surface.`);
+  return surface;
+}
+
+export function renderImage(size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+  const surface = createSurface(size);
   try {
     draw(surface.getCanvas());
     return surface.makeImageSnapshot();

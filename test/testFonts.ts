@@ -1,8 +1,9 @@
+import { listFallbackFonts } from '@/dev/fonts/fallbackFonts';
 import type { StorageServices } from '@/services/AppServices';
 import type { FontService } from '@/services/fonts/FontService';
+import { readFontFile } from './readFontFile';
 
-export type TestFonts = FontService;
-
-export function createTestFonts(_storage: StorageServices): TestFonts {
-  return {} as TestFonts; // STARTER
+/** Reads by family, because Jest gives every asset the same ID. */
+export function createTestFonts(_storage?: StorageServices): FontService {
+  return { readFont: ({ family }) => readFontFile(family), listFallbackFonts };
 }

@@ -1,8 +1,14 @@
+import { Asset } from 'expo-asset';
 import type { StorageServices } from '@/services/AppServices';
 import type { FontService } from '@/services/fonts/FontService';
+import { listFallbackFonts } from './fallbackFonts';
 
-export type PreviewFonts = FontService;
-
-export function createPreviewFonts(_storage: StorageServices): PreviewFonts {
-  return {} as PreviewFonts; // STARTER
+export function createPreviewFonts(_storage: StorageServices): FontService {
+  return {
+    async readFont({ assetId }) {
+      const response = await fetch(Asset.fromModule(assetId).uri);
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    listFallbackFonts,
+  };
 }

@@ -1,29 +1,52 @@
-import { BlendMode, Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { limitSize } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { THUMBNAIL_SIDE, type RenderedSticker } from '@/domain/renderedSticker';
-import { findAlphaBounds } from '../alpha';
-import { encodePng, renderImage, resizeImage } from '../images';
+import { encodePng, getImageSize, renderImage, resizeImage } from '../images';
+import { createCutout } from './cutout';
+import { drawSticker } from './drawSticker';
+import { inflateRect, roundOutRect, scaleRect } from './rects';
+import { runWithResources } from './resources';
+import { createSceneBuilder, type Scene } from './scene';
+import type { TextFonts } from './text';
 
-const PADDING = 16;
+const PADDING_PIXELS = 16;
+/** Bounds the memory of a save. Only a frame or text on a large subject reaches it. */
+const MAX_PAINTED_SIDE = 2560;
+/** Pixels per style unit. A small subject is enlarged so that its text stays sharp. */
+const MIN_TEXT_SCALE = 1;
+const MAX_SHADER_SCALE = 2;
 
+/** Returns the painted bounds of `scene` plus padding, at the subject's own resolution. */
+export function renderScene(scene: Scene): SkImage {
+  const { paintedBounds, subject, text } = scene;
+  const scale = Math.min(
+    Math.max(subject.pixelsPerUnit, text ? MIN_TEXT_SCALE : 0),
+    MAX_PAINTED_SIDE / Math.max(paintedBounds.width, paintedBounds.height),
+  );
+  const rect = inflateRect(roundOutRect(scaleRect(paintedBounds, scale)), PADDING_PIXELS);
+  const viewport = { x: -rect.x, y: -rect.y, scale, maxShaderScale: MAX_SHADER_SCALE };
+  return renderImage(rect, (canvas) => drawSticker(canvas, scene, viewport));
+}
+
+export function encodeScene(scene: Scene): RenderedSticker {
+  return runWithResources((track) => {
+    const image = track(renderScene(scene));
+    const size = getImageSize(image);
+    const thumbnail = track(resizeImage(image, limitSize(size, THUMBNAIL_SIDE)));
+    return { ...size, pngBytes: encodePng(image), thumbnailBytes: encodePng(thumbnail) };
+  });
+}
+
+/** `mask` has the size of `photo`. `fonts` is required if `style` has text. */
 export function renderSticker(
   photo: SkImage,
   mask: SkImage,
-  _style: StickerStyle,
+  style: StickerStyle,
+  fonts: TextFonts | null = null,
 ): RenderedSticker {
-  const bounds = findAlphaBounds(mask);
-  if (!bounds) throw new Error('mask has no opaque pixel.');
-  const size = { width: bounds.width + 2 * PADDING, height: bounds.height + 2 * PADDING };
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.SrcIn);
-  const image = renderImage(size, (canvas) => {
-    canvas.translate(PADDING - bounds.x, PADDING - bounds.y);
-    canvas.drawImage(mask, 0, 0);
-    canvas.drawImage(photo, 0, 0, paint);
+  return runWithResources((track) => {
+    const sceneBuilder = track(createSceneBuilder(track(createCutout(photo, mask))));
+    return encodeScene(sceneBuilder.buildScene(style, fonts));
   });
-  const thumbnail = resizeImage(image, limitSize(size, THUMBNAIL_SIDE));
-  const sticker = { ...size, pngBytes: encodePng(image), thumbnailBytes: encodePng(thumbnail) };
-  [paint, image, thumbnail].forEach((resource) => resource.dispose());
-  return sticker;
 }

@@ -1,6 +1,12 @@
+export interface FontAsset {
+  /** The font file's name without its extension. */
+  family: string;
+  /** The value of the file's `require` call. */
+  assetId: number;
+}
+
 export interface FontService {
-  /** Reads a bundled font file. `assetId` is the value of its `require` call. */
-  readFont(assetId: number): Promise<Uint8Array>;
+  readFont(font: FontAsset): Promise<Uint8Array>;
   /** Fonts for characters that the bundled fonts lack. Empty on phones, which have system fonts. */
-  readFallbackFonts(text: string): Promise<{ family: string; bytes: Uint8Array }[]>;
+  listFallbackFonts(text: string): FontAsset[];
 }

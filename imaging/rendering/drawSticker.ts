@@ -1,0 +1,144 @@
+import {
+  BlendMode,
+  Skia,
+  type SkCanvas,
+  type SkPaint,
+  type SkShader,
+} from '@shopify/react-native-skia';
+import { resolveFilterId } from '@/domain/filterTiers';
+import { fitRect, type Rect } from '@/domain/geometry';
+import { renderImage } from '../images';
+import {
+  createImageShader,
+  createPaint,
+  drawImageInRect,
+  drawTransformed,
+  type Transform,
+} from './drawing';
+import { FILTERS } from './filters';
+import { CARD_COLOR, drawCard, drawFrameDetails } from './frame';
+import { createFinishShader, createFoilShader } from './materials';
+import { inflateRect, offsetRect, roundOutRect, scaleRect } from './rects';
+import { runWithResources, type TrackResource } from './resources';
+import type { Scene } from './scene';
+
+/** Maps style units to the canvas's pixels. */
+export interface Viewport extends Transform {
+  /** Above this scale, runtime shaders are evaluated at it and enlarged. For CPU surfaces. */
+  maxShaderScale?: number;
+}
+
+interface DrawContext {
+  canvas: SkCanvas;
+  scene: Scene;
+  viewport: Viewport;
+  track: TrackResource;
+}
+
+function getShaderScale({ scale, maxShaderScale = Infinity }: Viewport): number {
+  return Math.min(scale, maxShaderScale);
+}
+
+function limitShaderScale({ viewport, track }: DrawContext, shader: SkShader, bounds: Rect) {
+  const scale = getShaderScale(viewport);
+  if (scale === viewport.scale) return shader;
+  const pixelRect = inflateRect(roundOutRect(scaleRect(bounds, scale)), 2);
+  const image = renderImage(pixelRect, (canvas) =>
+    drawTransformed(canvas, { x: -pixelRect.x, y: -pixelRect.y, scale }, () =>
+      canvas.drawPaint(createPaint(track, { shader, blendMode: BlendMode.Src })),
+    ),
+  );
+  return createImageShader(track, { image: track(image), rect: scaleRect(pixelRect, 1 / scale) });
+}
+
+/** The paint of the parts that carry no print: the outline, the text's plate and the card. */
+function createBackingPaint({ scene, track }: DrawContext, color: string): SkPaint {
+  if (scene.style.material !== 'holo') return createPaint(track, { color });
+  const base = track(Skia.Shader.MakeColor(Skia.Color(color)));
+  const foil = createFoilShader(track, scene.bodyBounds);
+  const shader = track(Skia.Shader.MakeBlend(BlendMode.Modulate, base, foil));
+  return createPaint(track, { shader });
+}
+
+function drawBacking(context: DrawContext): void {
+  const { canvas, scene } = context;
+  if (scene.frame) {
+    drawCard(canvas, scene.frame, createBackingPaint(context, CARD_COLOR));
+    drawFrameDetails(canvas, scene.frame, scene.subject.getColors().hue);
+  }
+  if (scene.outline) {
+    canvas.drawPath(scene.outline, createBackingPaint(context, scene.style.outlineColor));
+  }
+}
+
+function drawSubject(context: DrawContext): void {
+  const { canvas, scene, viewport, track } = context;
+  const { subject } = scene;
+  const filter = FILTERS[resolveFilterId(scene.style.filterId)];
+  // Without a canvas transform, a full-size cutout is copied to whole pixels and not resampled.
+  const pixelRect = offsetRect(scaleRect(subject.rect, viewport.scale), viewport.x, viewport.y);
+  if (filter.kind !== 'shader') {
+    const colorFilter =
+      filter.kind === 'matrix' ? track(Skia.ColorFilter.MakeMatrix(filter.matrix)) : undefined;
+    drawImageInRect(canvas, subject.image, pixelRect, createPaint(track, { colorFilter }));
+    return;
+  }
+  const colors = subject.createFilterShader(track, filter.source, 1 / getShaderScale(viewport));
+  const shader = limitShaderScale(context, colors, subject.rect);
+  canvas.saveLayer();
+  drawImageInRect(canvas, subject.image, pixelRect);
+  drawTransformed(canvas, viewport, () => coverRect(context, shader, subject.rect));
+  canvas.restore();
+}
+
+/** Paints over what is already in `rect`, and leaves its alpha unchanged. */
+function coverRect({ canvas, viewport, track }: DrawContext, shader: SkShader, rect: Rect): void {
+  const paint = createPaint(track, { shader, blendMode: BlendMode.SrcATop });
+  paint.setAntiAlias(false);
+  canvas.drawRect(inflateRect(rect, 1 / viewport.scale), paint);
+}
+
+function drawText(context: DrawContext): void {
+  const { canvas, scene } = context;
+  if (scene.textPlate) {
+    canvas.drawPath(scene.textPlate, createBackingPaint(context, scene.style.outlineColor));
+  }
+  scene.text?.draw(canvas);
+}
+
+function drawMaterial(context: DrawContext): void {
+  const { style, silhouette, bodyBounds } = context.scene;
+  if (style.material === 'none' || !silhouette) return;
+  const finish = createFinishShader(context.track, style.material, bodyBounds, silhouette);
+  coverRect(context, limitShaderScale(context, finish, bodyBounds), bodyBounds);
+}
+
+/** Draws below the sticker, after the material, which must not cover the shadow. */
+function drawShadow({ canvas, scene, track }: DrawContext): void {
+  const { style, silhouette, shadowOffset } = scene;
+  if (style.shadowOpacity === 0 || !silhouette) return;
+  const paint = createPaint(track, { opacity: style.shadowOpacity, blendMode: BlendMode.DstOver });
+  const rect = offsetRect(silhouette.rect, shadowOffset.x, shadowOffset.y);
+  drawImageInRect(canvas, silhouette.image, rect, paint);
+}
+
+/** Draws the live preview, the saved PNG and every thumbnail. `canvas` must be transparent. */
+export function drawSticker(canvas: SkCanvas, scene: Scene, viewport: Viewport): void {
+  runWithResources((track) => {
+    const context = { canvas, scene, viewport, track };
+    drawTransformed(canvas, viewport, () => drawBacking(context));
+    drawSubject(context);
+    drawTransformed(canvas, viewport, () => {
+      drawText(context);
+      drawMaterial(context);
+      drawShadow(context);
+    });
+  });
+}
+
+/** Returns the viewport that centers `bounds`, in style units, in `target`, in pixels. */
+export function fitViewport(bounds: Rect, target: Rect): Viewport {
+  const { x, y, width } = fitRect(bounds, target);
+  const scale = width / bounds.width;
+  return { x: x - bounds.x * scale, y: y - bounds.y * scale, scale };
+}

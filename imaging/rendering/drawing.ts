@@ -1,0 +1,120 @@
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type BlendMode,
+  type SkCanvas,
+  type SkColorFilter,
+  type SkImage,
+  type SkPaint,
+  type SkRuntimeEffect,
+  type SkShader,
+} from '@shopify/react-native-skia';
+import type { Point, Rect } from '@/domain/geometry';
+import { getImageSize } from '../images';
+import { runWithResources, type TrackResource } from './resources';
+
+/** An image and the rectangle that it covers. */
+export interface PlacedImage {
+  image: SkImage;
+  rect: Rect;
+  dispose(): void;
+}
+
+/** Maps a point to `point × scale + (x, y)`. */
+export interface Transform extends Point {
+  scale: number;
+}
+
+interface PaintOptions {
+  color?: string;
+  opacity?: number;
+  shader?: SkShader;
+  colorFilter?: SkColorFilter;
+  blendMode?: BlendMode;
+}
+
+export function createPaint(track: TrackResource, options: PaintOptions = {}): SkPaint {
+  const { color, opacity, shader, colorFilter, blendMode } = options;
+  const paint = track(Skia.Paint());
+  if (color) paint.setColor(Skia.Color(color));
+  if (opacity !== undefined) paint.setAlphaf(opacity);
+  if (shader) paint.setShader(shader);
+  if (colorFilter) paint.setColorFilter(colorFilter);
+  if (blendMode !== undefined) paint.setBlendMode(blendMode);
+  return paint;
+}
+
+export function placeImage(image: SkImage, rect: Rect): PlacedImage {
+  return { image, rect, dispose: () => image.dispose() };
+}
+
+export function drawTransformed(canvas: SkCanvas, transform: Transform, draw: () => void): void {
+  canvas.save();
+  canvas.translate(transform.x, transform.y);
+  canvas.scale(transform.scale, transform.scale);
+  draw();
+  canvas.restore();
+}
+
+export function drawBlurred(canvas: SkCanvas, sigma: number, draw: () => void): void {
+  runWithResources((track) => {
+    const paint = createPaint(track);
+    paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null)));
+    canvas.saveLayer(paint);
+    draw();
+    canvas.restore();
+  });
+}
+
+/** Resamples through mipmaps, so a large reduction does not alias. */
+export function drawImageInRect(
+  canvas: SkCanvas,
+  image: SkImage,
+  rect: Rect,
+  paint: SkPaint | null = null,
+): void {
+  const source = { x: 0, y: 0, ...getImageSize(image) };
+  canvas.drawImageRectOptions(image, source, rect, FilterMode.Linear, MipmapMode.Nearest, paint);
+}
+
+/** Returns a shader that shows `image` in `rect` and is transparent outside it. */
+export function createImageShader(
+  track: TrackResource,
+  { image, rect }: Pick<PlacedImage, 'image' | 'rect'>,
+  filterMode = FilterMode.Linear,
+): SkShader {
+  const matrix = track(Skia.Matrix());
+  matrix.translate(rect.x, rect.y);
+  matrix.scale(rect.width / image.width(), rect.height / image.height());
+  return track(
+    image.makeShaderOptions(TileMode.Decal, TileMode.Decal, filterMode, MipmapMode.None, matrix),
+  );
+}
+
+export function createLinearGradient(
+  track: TrackResource,
+  { x, y, width, height }: Rect,
+  colors: string[],
+  tileMode = TileMode.Clamp,
+): SkShader {
+  const [start, end] = [Skia.Point(x, y), Skia.Point(x + width, y + height)];
+  const stops = colors.map((color) => Skia.Color(color));
+  return track(Skia.Shader.MakeLinearGradient(start, end, stops, null, tileMode));
+}
+
+const effectsBySource = new Map<string, SkRuntimeEffect>();
+
+/** Compiles each SkSL `source` once. `uniforms` and `children` are in declaration order. */
+export function createRuntimeShader(
+  track: TrackResource,
+  source: string,
+  uniforms: number[],
+  children: SkShader[],
+): SkShader {
+  const effect = effectsBySource.get(source) ?? Skia.RuntimeEffect.Make(source);
+  if (!effect) throw new Error(`Cannot compile SkSL source: ${source}`);
+  effectsBySource.set(source, effect);
+  return track(effect.makeShaderWithChildren(uniforms, children));
+}

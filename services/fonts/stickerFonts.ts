@@ -1,0 +1,24 @@
+import { Bangers_400Regular } from '@expo-google-fonts/bangers/400Regular';
+import { Caveat_700Bold } from '@expo-google-fonts/caveat/700Bold';
+import { DMSerifDisplay_400Regular } from '@expo-google-fonts/dm-serif-display/400Regular';
+import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
+import { Pacifico_400Regular } from '@expo-google-fonts/pacifico/400Regular';
+import type { FontAsset } from './FontService';
+
+/** The fonts of sticker text, by `StickerStyle.textFont`. */
+export const STICKER_FONTS = {
+  fredoka: { family: 'Fredoka_600SemiBold', assetId: Fredoka_600SemiBold },
+  caveat: { family: 'Caveat_700Bold', assetId: Caveat_700Bold },
+  pacifico: { family: 'Pacifico_400Regular', assetId: Pacifico_400Regular },
+  bangers: { family: 'Bangers_400Regular', assetId: Bangers_400Regular },
+  dmSerif: { family: 'DMSerifDisplay_400Regular', assetId: DMSerifDisplay_400Regular },
+} satisfies Record<string, FontAsset>;
+
+export type FontId = keyof typeof STICKER_FONTS;
+
+export const FONT_IDS = Object.keys(STICKER_FONTS) as FontId[];
+
+/** A style that was synced from a newer version can name a font that this one lacks. */
+export function resolveFontId(textFont: string): FontId {
+  return FONT_IDS.find((id) => id === textFont) ?? 'fredoka';
+}
