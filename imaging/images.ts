@@ -1,4 +1,5 @@
 import {
+  AlphaType,
   FilterMode,
   ImageFormat,
   MipmapMode,
@@ -7,7 +8,8 @@ import {
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { Size } from '@/domain/geometry';
+import type { Rect, Size } from '@/domain/geometry';
+import { createImageFromPixels, readPixels } from './pixels';
 
 // Every function that returns an SkImage transfers ownership: the caller disposes it.
 
@@ -34,11 +36,20 @@ export function createSurface({ width, height }: Size): SkSurface {
   return surface;
 }
 
+/** CanvasKit's surfaces are not premultiplied, and resampling such an image darkens its edges. */
+export function snapshotSurface(surface: SkSurface, rect?: Rect): SkImage {
+  const snapshot = surface.makeImageSnapshot(rect);
+  if (snapshot.getImageInfo().alphaType === AlphaType.Premul) return snapshot;
+  const pixels = readPixels(snapshot);
+  snapshot.dispose();
+  return createImageFromPixels(pixels);
+}
+
 export function renderImage(size: Size, draw: (canvas: SkCanvas) => void): SkImage {
   const surface = createSurface(size);
   try {
     draw(surface.getCanvas());
-    return surface.makeImageSnapshot();
+    return snapshotSurface(surface);
   } finally {
     surface.dispose();
   }

@@ -7,8 +7,9 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import { limitSize, type Rect } from '@/domain/geometry';
-import { findAlphaBounds } from '../alpha';
+import { findPixelBounds } from '../alpha';
 import { getImageSize, renderImage } from '../images';
+import { createImageFromPixels, readPixels } from '../pixels';
 import {
   createImageShader,
   createPaint,
@@ -19,7 +20,7 @@ import {
 } from './drawing';
 import { inflateRect } from './rects';
 import { runWithResources, type TrackResource } from './resources';
-import { listTiles } from './tiles';
+import { groupTiles } from './tiles';
 
 const ESTIMATE_SIDE = 64;
 /** In pixels of the estimate. The wide blur reaches across soft edges; the narrow one dominates. */
@@ -69,7 +70,14 @@ function estimateColors(
     const drawSamples = (canvas: SkCanvas) =>
       layers.forEach(({ image, paint }) => {
         const target = { x: 0, y: 0, ...size };
-        canvas.drawImageRectOptions(image, rect, target, FilterMode.Nearest, MipmapMode.None, paint);
+        canvas.drawImageRectOptions(
+          image,
+          rect,
+          target,
+          FilterMode.Nearest,
+          MipmapMode.None,
+          paint,
+        );
       });
     const samples = track(renderImage(size, drawSamples));
     const estimate = renderImage(size, (canvas) =>
@@ -100,19 +108,22 @@ export function createCutout(photo: SkImage, mask: SkImage): SkImage {
       `mask must be ${photo.width()} × ${photo.height()}, received ${mask.width()} × ${mask.height()}.`,
     );
   }
-  const bounds = findAlphaBounds(mask);
+  const maskPixels = readPixels(mask);
+  const bounds = findPixelBounds(maskPixels);
   if (!bounds) throw new RangeError('mask must have at least one pixel with alpha above 0.');
-  const { opaqueRects, edgeRects } = listTiles(mask, bounds);
+  // The shader is slow on a CPU surface, so it runs on the edges only.
+  const tiles = groupTiles(maskPixels, bounds);
 
   return runWithResources((track) => {
     const copyPaint = createPaint(track, { blendMode: BlendMode.Src });
-    const shader = createEdgeShader(track, photo, mask, bounds);
+    // Two encoded images can exceed Skia's decode cache, and would be decoded again for each tile.
+    const decodedMask = track(createImageFromPixels(maskPixels));
+    const shader = createEdgeShader(track, photo, decodedMask, bounds);
     const edgePaint = createPaint(track, { shader, blendMode: BlendMode.Src });
     return renderImage(bounds, (canvas) => {
-      canvas.clear(Skia.Color('transparent'));
       canvas.translate(-bounds.x, -bounds.y);
-      opaqueRects.forEach((rect) => canvas.drawImageRect(photo, rect, rect, copyPaint));
-      edgeRects.forEach((rect) => canvas.drawRect(rect, edgePaint));
+      tiles.opaque.forEach((rect) => canvas.drawImageRect(photo, rect, rect, copyPaint));
+      tiles.edge.forEach((rect) => canvas.drawRect(rect, edgePaint));
     });
   });
 }

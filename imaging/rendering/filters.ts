@@ -3,9 +3,7 @@ import { LUMA_WEIGHTS } from './colors';
 import { FILTER_SOURCES } from './filterSources';
 
 export type Filter =
-  | { kind: 'none' }
-  | { kind: 'matrix'; matrix: number[] }
-  | { kind: 'shader'; source: string };
+  { kind: 'none' } | { kind: 'matrix'; matrix: number[] } | { kind: 'shader'; source: string };
 
 interface ColorGrade {
   saturation?: number;
@@ -45,4 +43,3 @@ export const FILTERS: Record<FilterId, Filter> = {
   sketch: { kind: 'shader', source: FILTER_SOURCES.sketch },
   neon: { kind: 'shader', source: FILTER_SOURCES.neon },
 };
-

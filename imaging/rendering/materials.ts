@@ -14,7 +14,6 @@ type Material = Exclude<StickerStyle['material'], 'none'>;
 
 const FOIL_COLORS = ['#FFB8E4', '#FFF1B8', '#B8FFDC', '#A8E0FF', '#D2BCFF', '#FFB8E4'];
 
-
 /** `body` returns the premultiplied color that covers the sticker at `p`, or at `uv` from 0 to 1. */
 function defineMaterial(body: string): string {
   return `

@@ -122,7 +122,9 @@ export function createSceneBuilder(cutout: SkImage) {
 
       const labelBounds = labelShapes.map(({ contour }) => getPathBounds(contour));
       const contentBounds = frame?.card ?? uniteRects([subject.rect, ...labelBounds]);
-      const borderBounds = [outline, textPlate].flatMap((path) => (path ? getPathBounds(path) : []));
+      const borderBounds = [outline, textPlate].flatMap((path) =>
+        path ? getPathBounds(path) : [],
+      );
       const bodyBounds = uniteRects([contentBounds, ...borderBounds]);
 
       const hasShadow = style.shadowOpacity > 0;
@@ -134,7 +136,11 @@ export function createSceneBuilder(cutout: SkImage) {
       const [x, y] = [style.shadowOffset.x, style.shadowOffset.y].map((offset) =>
         clampNumber(offset, -MAX_SHADOW_OFFSET, MAX_SHADOW_OFFSET),
       );
-      const shadowBounds = offsetRect(inflateRect(bodyBounds, BLUR_EXTENT * SILHOUETTE_SIGMA), x, y);
+      const shadowBounds = offsetRect(
+        inflateRect(bodyBounds, BLUR_EXTENT * SILHOUETTE_SIGMA),
+        x,
+        y,
+      );
       const paintedBounds = hasShadow ? uniteRects([bodyBounds, shadowBounds]) : bodyBounds;
 
       return {

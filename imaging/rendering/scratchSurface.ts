@@ -1,13 +1,7 @@
-import {
-  ClipOp,
-  PathVerb,
-  Skia,
-  type SkCanvas,
-  type SkPath,
-} from '@shopify/react-native-skia';
+import { ClipOp, PathVerb, Skia, type SkCanvas, type SkPath } from '@shopify/react-native-skia';
 import type { Point, Rect } from '@/domain/geometry';
 import { readAlpha } from '../alpha';
-import { createSurface } from '../images';
+import { createSurface, snapshotSurface } from '../images';
 import { getSignedArea, simplifyContour, traceContours } from './contours';
 import { drawBlurred, drawTransformed, placeImage, type PlacedImage } from './drawing';
 import { inflateRect, offsetRect, scaleRect } from './rects';
@@ -58,7 +52,7 @@ export function createScratchSurface() {
       draw(canvas),
     );
     canvas.restore();
-    const image = surface.makeImageSnapshot(pixelRect);
+    const image = snapshotSurface(surface, pixelRect);
     return placeImage(image, offsetRect(scaleRect(pixelRect, 1 / scale), origin.x, origin.y));
   }
 

@@ -1,59 +1,41 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import type { Rect } from '@/domain/geometry';
-import { readAlpha } from '../alpha';
+import { ALPHA_OFFSET, BYTES_PER_PIXEL, type Pixels } from '../pixels';
 
-const PIXELS_PER_WORD = 4;
-const OPAQUE_WORD = 0xffffffff;
 const TILES_PER_SIDE = 128;
 
 type TileKind = 'transparent' | 'opaque' | 'edge';
 
-/**
- * Divides `bounds` into the rectangles where `mask` is opaque and those where it has an edge, so
- * that a slow shader runs on the edges only. Compares four pixels at a time.
- */
-export function listTiles(mask: SkImage, bounds: Rect): { opaqueRects: Rect[]; edgeRects: Rect[] } {
-  const wordsPerTile = Math.ceil(
-    Math.max(bounds.width, bounds.height) / TILES_PER_SIDE / PIXELS_PER_WORD,
-  );
-  const tileSide = wordsPerTile * PIXELS_PER_WORD;
-  const columnCount = Math.ceil(bounds.width / tileSide);
-  const rowCount = Math.ceil(bounds.height / tileSide);
-  const alpha = readAlpha(mask, {
-    ...bounds,
-    width: columnCount * tileSide,
-    height: rowCount * tileSide,
-  });
-  const words = new Uint32Array(alpha.buffer, alpha.byteOffset, alpha.length / PIXELS_PER_WORD);
-  const wordsPerRow = columnCount * wordsPerTile;
-
-  function classifyTile(column: number, row: number): TileKind {
-    const firstIndex = row * tileSide * wordsPerRow + column * wordsPerTile;
-    const firstWord = words[firstIndex];
-    if (firstWord !== 0 && firstWord !== OPAQUE_WORD) return 'edge';
-    const endIndex = firstIndex + tileSide * wordsPerRow;
-    for (let rowIndex = firstIndex; rowIndex < endIndex; rowIndex += wordsPerRow) {
-      for (let index = rowIndex; index < rowIndex + wordsPerTile; index++) {
-        if (words[index] !== firstWord) return 'edge';
-      }
+function classifyTile({ width, bytes }: Pixels, tile: Rect): TileKind {
+  const bytesPerRow = width * BYTES_PER_PIXEL;
+  const firstOffset = tile.y * bytesPerRow + tile.x * BYTES_PER_PIXEL + ALPHA_OFFSET;
+  const firstAlpha = bytes[firstOffset];
+  if (firstAlpha !== 0 && firstAlpha !== 255) return 'edge';
+  const lastOffset = firstOffset + (tile.height - 1) * bytesPerRow;
+  for (let rowOffset = firstOffset; rowOffset <= lastOffset; rowOffset += bytesPerRow) {
+    const endOffset = rowOffset + tile.width * BYTES_PER_PIXEL;
+    for (let offset = rowOffset; offset < endOffset; offset += BYTES_PER_PIXEL) {
+      if (bytes[offset] !== firstAlpha) return 'edge';
     }
-    return firstWord === 0 ? 'transparent' : 'opaque';
   }
+  return firstAlpha === 0 ? 'transparent' : 'opaque';
+}
 
+/** Divides `bounds` by the kind of `mask` in each tile, and merges equal neighbors in a row. */
+export function groupTiles(mask: Pixels, bounds: Rect): Record<TileKind, Rect[]> {
+  const tileSide = Math.ceil(Math.max(bounds.width, bounds.height) / TILES_PER_SIDE);
+  const [right, bottom] = [bounds.x + bounds.width, bounds.y + bounds.height];
   const rectsByKind: Record<TileKind, Rect[]> = { transparent: [], opaque: [], edge: [] };
-  for (let row = 0; row < rowCount; row++) {
+  for (let y = bounds.y; y < bottom; y += tileSide) {
+    const height = Math.min(tileSide, bottom - y);
     let previousKind: TileKind | null = null;
-    for (let column = 0; column < columnCount; column++) {
-      const kind = classifyTile(column, row);
+    for (let x = bounds.x; x < right; x += tileSide) {
+      const tile = { x, y, width: Math.min(tileSide, right - x), height };
+      const kind = classifyTile(mask, tile);
       const rects = rectsByKind[kind];
-      if (kind === previousKind) {
-        rects[rects.length - 1].width += tileSide;
-      } else {
-        const [x, y] = [bounds.x + column * tileSide, bounds.y + row * tileSide];
-        rects.push({ x, y, width: tileSide, height: tileSide });
-      }
+      if (kind === previousKind) rects[rects.length - 1].width += tile.width;
+      else rects.push(tile);
       previousKind = kind;
     }
   }
-  return { opaqueRects: rectsByKind.opaque, edgeRects: rectsByKind.edge };
+  return rectsByKind;
 }
