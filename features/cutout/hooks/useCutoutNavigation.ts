@@ -1,0 +1,63 @@
+import {
+  useFocusEffect,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useOverlays } from '@/context/overlays/OverlayProvider';
+import { useStores } from '@/context/stores';
+import type { Draft } from '@/domain/draft';
+import { useAction } from '@/hooks/useAction';
+import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
+import type { CutoutSession } from '../session/cutoutSession';
+import { listChangedLayers } from '../session/layers';
+import type { CutoutState } from '../session/cutoutSession';
+
+function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
+  return pendingStrokes.length > 0 || listChangedLayers(history.applied, history.present).length > 0;
+}
+
+/** Handles both ways out of the screen, and returns the action of "Next". */
+export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmAction } = useOverlays();
+  const { updateDraft } = useStores().draft;
+  const isNewSticker = draft.stickerId === null;
+  const hasEdits = useStore(session.store, hasUnappliedEdits);
+
+  useFocusEffect(
+    useCallback(() => void updateDraft({ step: 'cutout' }).catch(console.warn), [updateDraft]),
+  );
+
+  useDraftExitGuard({ isFirstScreen: isNewSticker, hasChanges: hasEdits || draft.maskPath !== null });
+
+  const [returnToEditor] = useAction(async (action: NavigationAction) => {
+    if (hasUnappliedEdits(session.store.getState())) {
+      const canDiscard = await confirmAction({
+        title: t('common.discardDraft.title'),
+        message: t('common.discardDraft.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.discardDraft.keepEditing'),
+        isDestructive: true,
+      });
+      if (!canDiscard) return;
+      await session.revertEdits().catch(console.warn);
+    }
+    updateDraft({ step: 'editor' }).catch(console.warn);
+    navigation.dispatch(action);
+  });
+
+  usePreventRemove(!isNewSticker, ({ data: { action } }) => void returnToEditor(action));
+
+  return useAction(() =>
+    session.applyMask(async (maskPath) => {
+      await updateDraft({ maskPath, step: 'editor' });
+      if (isNewSticker) navigation.navigate('Editor');
+      else navigation.goBack();
+    }),
+  );
+}

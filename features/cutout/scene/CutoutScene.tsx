@@ -1,0 +1,115 @@
+import { FilterMode, Group, Image, MipmapMode, Paint } from '@shopify/react-native-skia';
+import { useEffect } from 'react';
+import { useDerivedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import type { Size } from '@/domain/geometry';
+import type { Brush } from '../config/tools';
+import type { LiveStroke } from '../hooks/useBrushGesture';
+import type { LiftAnimation } from '../hooks/useLiftAnimation';
+import type { CutoutSession, CutoutState } from '../session/cutoutSession';
+import { runAfterDraw } from '../utils/runAfterDraw';
+import type { Viewport } from '../utils/viewport';
+import { Magnifier } from './Magnifier';
+import { StrokePaths } from './StrokePaths';
+import { BlurredCoverage, ContourHighlight } from './SubjectGlow';
+
+const LIFT_GROWTH = 0.05;
+const DIMMED_OPACITY = 0.3;
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
+
+interface CutoutSceneProps {
+  session: CutoutSession;
+  state: CutoutState;
+  stageSize: Size;
+  viewport: SharedValue<Viewport>;
+  brush: Brush | null;
+  liveStroke: LiveStroke;
+  lift: LiftAnimation;
+  isPreviewing: boolean;
+}
+
+/** Draws the dimmed photo, the glow and the subject. Skia's renderer provides no app context. */
+export function CutoutScene({
+  session,
+  state: { mask, maskBounds, pendingStrokes },
+  stageSize,
+  viewport,
+  brush,
+  liveStroke,
+  lift: { elevation, highlightProgress },
+  isPreviewing,
+}: CutoutSceneProps) {
+  const photoRect = { x: 0, y: 0, ...session.photoSize };
+  const { x, y, width, height } = maskBounds ?? photoRect;
+  const center = { x: x + width / 2, y: y + height / 2 };
+  const isDimmed = maskBounds !== null || brush !== null;
+  const hasGlow = maskBounds !== null && !brush && !isPreviewing;
+
+  const backgroundOpacity = useDerivedValue(() =>
+    withTiming(isPreviewing ? 0 : isDimmed ? DIMMED_OPACITY : 1, { duration: 400 }),
+  );
+  const photoTransform = useDerivedValue(() => [
+    { translateX: viewport.get().x },
+    { translateY: viewport.get().y },
+    { scale: viewport.get().scale },
+  ]);
+  const liftTransform = useDerivedValue(() => [{ scale: 1 + LIFT_GROWTH * elevation.get() }]);
+
+  // These effects run after Skia's own commit, which is later than that of the screen.
+  useEffect(() => runAfterDraw(() => session.disposeOlderMasks(mask)), [mask, session]);
+  useEffect(() => {
+    scheduleOnUI(() => {
+      if (!liveStroke.finger.get()) liveStroke.points.set([]);
+    });
+  }, [liveStroke, pendingStrokes]);
+
+  const coverage = (
+    <Group clip={photoRect}>
+      <Image image={mask} rect={photoRect} sampling={SAMPLING} />
+      <StrokePaths
+        pendingStrokes={pendingStrokes}
+        brush={brush}
+        liveStroke={liveStroke}
+        viewport={viewport}
+      />
+    </Group>
+  );
+
+  const content = (
+    <Group transform={photoTransform}>
+      <Image image={session.photo} rect={photoRect} sampling={SAMPLING} opacity={backgroundOpacity} />
+      <Group transform={liftTransform} origin={center}>
+        {hasGlow && (
+          <>
+            <BlurredCoverage viewport={viewport} blurRadius={10} gain={0.7}>
+              {coverage}
+            </BlurredCoverage>
+            <ContourHighlight viewport={viewport} center={center} progress={highlightProgress}>
+              {coverage}
+            </ContourHighlight>
+          </>
+        )}
+        {isDimmed && !isPreviewing && (
+          <BlurredCoverage viewport={viewport} blurRadius={brush ? 0.8 : 1.2} gain={brush ? 2 : 4}>
+            {coverage}
+          </BlurredCoverage>
+        )}
+        <Group layer={<Paint />}>
+          {coverage}
+          <Image image={session.photo} rect={photoRect} sampling={SAMPLING} blendMode="srcIn" />
+        </Group>
+      </Group>
+    </Group>
+  );
+
+  return (
+    <>
+      {content}
+      {brush && (
+        <Magnifier finger={liveStroke.finger} brushSize={brush.size} stageSize={stageSize}>
+          {content}
+        </Magnifier>
+      )}
+    </>
+  );
+}

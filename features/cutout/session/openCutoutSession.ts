@@ -1,0 +1,38 @@
+import type { Draft } from '@/domain/draft';
+import { createHistory } from '@/domain/history';
+import { decodeImage } from '@/imaging/images';
+import type { AppServices } from '@/services/AppServices';
+import { createCutoutSession, type CutoutSession } from './cutoutSession';
+import type { CutoutHistory } from './historyFormat';
+import { createHistoryStorage, type HistoryStorage } from './historyStorage';
+import type { LayerList } from './layers';
+
+/** The layer ID of `Draft.initialMaskPath`. */
+export const INITIAL_SUBJECT_ID = 'initial';
+
+async function createInitialHistory(draft: Draft, storage: HistoryStorage): Promise<CutoutHistory> {
+  const imagePath = draft.initialMaskPath;
+  if (imagePath) await storage.loadImage(imagePath);
+  const bounds = { x: 0, y: 0, ...draft.workingSize };
+  const layers: LayerList = imagePath
+    ? [{ kind: 'subject', id: INITIAL_SUBJECT_ID, bounds, imagePath }]
+    : [];
+  return { ...createHistory(layers), applied: layers };
+}
+
+/** Continues the draft's stored history, or starts one. The caller disposes the session. */
+export async function openCutoutSession(
+  services: AppServices,
+  draft: Draft,
+): Promise<CutoutSession> {
+  const storage = createHistoryStorage(services.documentFiles, draft.id);
+  try {
+    const history = (await storage.readHistory()) ?? (await createInitialHistory(draft, storage));
+    const photo = decodeImage(await services.documentFiles.readBytes(draft.workingPath));
+    const photoUri = services.documentFiles.getUri(draft.workingPath);
+    return createCutoutSession({ services, storage, photo, photoUri, history });
+  } catch (error) {
+    storage.dispose();
+    throw error;
+  }
+}
