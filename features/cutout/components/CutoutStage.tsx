@@ -41,7 +41,11 @@ export function CutoutStage({
   const { t } = useTranslation();
   const state = useStore(session.store);
   const { photoSize } = session;
-  const { viewport, isZoomed, toggleZoom, ...zooming } = useViewport(photoSize, size, brush ? 2 : 1);
+  const { viewport, isZoomed, toggleZoom, ...zooming } = useViewport(
+    photoSize,
+    size,
+    brush ? 2 : 1,
+  );
   const brushing = useBrushGesture({ brush, viewport, photoSize, onStroke });
   const holding = useHoldGesture({
     isEnabled: !brush && !selection.searchPoint,
@@ -61,7 +65,9 @@ export function CutoutStage({
           accessible
           role="img"
           aria-label={t('cutout.photo')}
-          accessibilityActions={[{ name: 'selectMainSubject', label: t('cutout.selectMainSubject') }]}
+          accessibilityActions={[
+            { name: 'selectMainSubject', label: t('cutout.selectMainSubject') },
+          ]}
           onAccessibilityAction={() => selection.selectMainSubject()}
           collapsable={false}
           style={StyleSheet.absoluteFill}

@@ -17,7 +17,9 @@ import { listChangedLayers } from '../session/layers';
 import type { CutoutState } from '../session/cutoutSession';
 
 function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
-  return pendingStrokes.length > 0 || listChangedLayers(history.applied, history.present).length > 0;
+  return (
+    pendingStrokes.length > 0 || listChangedLayers(history.applied, history.present).length > 0
+  );
 }
 
 /** Handles both ways out of the screen, and returns the action of "Next". */
@@ -33,7 +35,10 @@ export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
     useCallback(() => void updateDraft({ step: 'cutout' }).catch(console.warn), [updateDraft]),
   );
 
-  useDraftExitGuard({ isFirstScreen: isNewSticker, hasChanges: hasEdits || draft.maskPath !== null });
+  useDraftExitGuard({
+    isFirstScreen: isNewSticker,
+    hasChanges: hasEdits || draft.maskPath !== null,
+  });
 
   const [returnToEditor] = useAction(async (action: NavigationAction) => {
     if (hasUnappliedEdits(session.store.getState())) {

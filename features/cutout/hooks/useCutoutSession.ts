@@ -6,9 +6,7 @@ import { openCutoutSession } from '../session/openCutoutSession';
 import { runAfterDraw } from '../utils/runAfterDraw';
 
 type SessionResult =
-  | { status: 'loading' }
-  | { status: 'failed' }
-  | { status: 'ready'; session: CutoutSession };
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; session: CutoutSession };
 
 /** Opens the session of `draft` on mount, and disposes it on unmount. */
 export function useCutoutSession(draft: Draft): [result: SessionResult, retryOpening: () => void] {

@@ -46,7 +46,9 @@ export function useSubjectSelection(session: CutoutSession) {
     liftCount,
     selectSubject: (point: Point) => selectFirstSubject([point]),
     selectMainSubject: () =>
-      selectFirstSubject(MAIN_SUBJECT_POSITIONS.map(({ x, y }) => ({ x: x * width, y: y * height }))),
+      selectFirstSubject(
+        MAIN_SUBJECT_POSITIONS.map(({ x, y }) => ({ x: x * width, y: y * height })),
+      ),
   };
 }
 

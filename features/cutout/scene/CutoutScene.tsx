@@ -77,7 +77,12 @@ export function CutoutScene({
 
   const content = (
     <Group transform={photoTransform}>
-      <Image image={session.photo} rect={photoRect} sampling={SAMPLING} opacity={backgroundOpacity} />
+      <Image
+        image={session.photo}
+        rect={photoRect}
+        sampling={SAMPLING}
+        opacity={backgroundOpacity}
+      />
       <Group transform={liftTransform} origin={center}>
         {hasGlow && (
           <>

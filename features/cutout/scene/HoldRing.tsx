@@ -22,7 +22,12 @@ export function HoldRing({ hold: { position, progress, isPressed } }: { hold: Ho
   return (
     <Group transform={transform} opacity={opacity}>
       <Circle cx={0} cy={0} r={HOLD_RING_RADIUS} color="rgba(255, 255, 255, 0.18)" />
-      <Path path={RING_PATH} style="stroke" strokeWidth={RING_WIDTH + 4} color="rgba(0, 0, 0, 0.35)" />
+      <Path
+        path={RING_PATH}
+        style="stroke"
+        strokeWidth={RING_WIDTH + 4}
+        color="rgba(0, 0, 0, 0.35)"
+      />
       <Path
         path={RING_PATH}
         end={progress}

@@ -35,7 +35,9 @@ export function StrokePaths({ pendingStrokes, brush, liveStroke, viewport }: Str
           blendMode={BLEND_MODES[mode]}
         />
       ))}
-      {brush && <Path path={livePath} strokeWidth={liveWidth} blendMode={BLEND_MODES[brush.mode]} />}
+      {brush && (
+        <Path path={livePath} strokeWidth={liveWidth} blendMode={BLEND_MODES[brush.mode]} />
+      )}
     </Group>
   );
 }

@@ -1,11 +1,4 @@
-import {
-  Blur,
-  ColorMatrix,
-  Fill,
-  Group,
-  Paint,
-  SweepGradient,
-} from '@shopify/react-native-skia';
+import { Blur, ColorMatrix, Fill, Group, Paint, SweepGradient } from '@shopify/react-native-skia';
 import type { PropsWithChildren } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Point } from '@/domain/geometry';

@@ -51,7 +51,13 @@ interface SessionOptions {
  * Edits one photo's mask, and takes ownership of `photo` and `storage`. Edits run in call order.
  * An edit that rejects because it could not be stored stays in the state.
  */
-export function createCutoutSession({ services, storage, photo, photoUri, history }: SessionOptions) {
+export function createCutoutSession({
+  services,
+  storage,
+  photo,
+  photoUri,
+  history,
+}: SessionOptions) {
   const photoSize = getImageSize(photo);
   const segmenter = createPortableSegmenter(photo);
   const enqueueTask = createTaskQueue();

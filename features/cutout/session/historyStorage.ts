@@ -3,7 +3,12 @@ import { getDraftDirectory } from '@/domain/draft';
 import { createId } from '@/domain/ids';
 import { decodeImage } from '@/imaging/images';
 import type { FileStorage } from '@/services/files/FileStorage';
-import { decodeHistory, encodeHistory, listHistoryLayers, type CutoutHistory } from './historyFormat';
+import {
+  decodeHistory,
+  encodeHistory,
+  listHistoryLayers,
+  type CutoutHistory,
+} from './historyFormat';
 
 /**
  * Stores a draft's history and the images of its layers. The images stay compressed in memory:
