@@ -103,13 +103,11 @@ export function createCutoutSession({
     return commitHistory(pushState(current, [...current.present, layer]));
   }
 
-  /** Resolves to null if snapping changes no pixel. */
-  async function createSnappedLayer(id: string, stroke: BrushStroke): Promise<StrokeLayer | null> {
+  async function createSnappedLayer(id: string, stroke: BrushStroke): Promise<StrokeLayer> {
     const { mask, history: current } = store.getState();
     const snappedMask = await segmenter.snapStroke(mask, stroke, listStrokes(current.present));
-    const difference = encodeMaskDifference(mask, snappedMask, stroke.mode);
+    const difference = encodeMaskDifference(mask, snappedMask, stroke);
     snappedMask.dispose();
-    if (!difference) return null;
     const imagePath = storage.createImagePath();
     storage.addImage(imagePath, difference.pngBytes);
     return { kind: 'stroke', id, stroke, bounds: difference.bounds, imagePath };
@@ -150,8 +148,8 @@ export function createCutoutSession({
       const { pendingStrokes } = store.getState();
       store.setState({ pendingStrokes: [...pendingStrokes, { ...stroke, id, isSnapped }] });
       return enqueueEdit(async () => {
-        const snappedLayer = isSnapped ? await createSnappedLayer(id, stroke) : null;
-        await appendLayer(snappedLayer ?? createExactLayer(id, stroke));
+        const createLayer = isSnapped ? createSnappedLayer : createExactLayer;
+        await appendLayer(await createLayer(id, stroke));
       }).finally(() => store.setState({ pendingStrokes: listOtherPendingStrokes(id) }));
     },
 

@@ -1,63 +1,64 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
-import type { Point, Rect } from '@/domain/geometry';
-import { readAlpha } from '@/imaging/alpha';
-import { encodePng } from '@/imaging/images';
+import { clampNumber, type Rect, type Size } from '@/domain/geometry';
+import { encodePng, getImageSize } from '@/imaging/images';
 import type { BrushStroke } from '@/imaging/segmentation';
 import { getPointBounds } from './layers';
+import { readMaskPixels } from './maskQueries';
 
 export interface MaskDifference {
   bounds: Rect;
   pngBytes: Uint8Array;
 }
 
-const PIXELS_PER_WORD = 4;
+/** Phones run JavaScript without a JIT, so the search compares every 4th row and column. */
+const SAMPLE_STEP = 4;
+const SAMPLE_MARGIN = 4 * SAMPLE_STEP;
 
-/** Compares four pixels at a time, because phones run JavaScript without a JIT. */
-function findChangedBounds(before: Uint8Array, after: Uint8Array, width: number): Rect | null {
-  const wordCount = Math.floor(before.length / PIXELS_PER_WORD);
-  const beforeWords = new Uint32Array(before.buffer, before.byteOffset, wordCount);
-  const afterWords = new Uint32Array(after.buffer, after.byteOffset, wordCount);
-  const min: Point = { x: Infinity, y: Infinity };
-  const max: Point = { x: -1, y: -1 };
-  // The last iteration covers the pixels after the last whole word.
-  for (let wordIndex = 0; wordIndex <= wordCount; wordIndex++) {
-    if (wordIndex < wordCount && beforeWords[wordIndex] === afterWords[wordIndex]) continue;
-    const startIndex = wordIndex * PIXELS_PER_WORD;
-    for (let index = startIndex; index < startIndex + PIXELS_PER_WORD; index++) {
-      if (before[index] === after[index]) continue;
-      const x = index % width;
-      max.y = (index - x) / width;
-      if (max.y < min.y) min.y = max.y;
-      if (x < min.x) min.x = x;
-      if (x > max.x) max.x = x;
+/** Returns a rectangle within `size` around `stroke` and the pixels whose alpha differs. */
+function findChangedBounds(before: Uint8Array, after: Uint8Array, size: Size, stroke: BrushStroke) {
+  const strokeBounds = getPointBounds(stroke.points, stroke.radius);
+  let { x: left, y: top } = strokeBounds;
+  let [right, bottom] = [left + strokeBounds.width, top + strokeBounds.height];
+  for (let y = 0; y < size.height; y += SAMPLE_STEP) {
+    for (let x = 0; x < size.width; x += SAMPLE_STEP) {
+      const alphaIndex = 4 * (y * size.width + x) + 3;
+      if (before[alphaIndex] === after[alphaIndex]) continue;
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      if (y > bottom) bottom = y;
     }
   }
-  return max.y < 0 ? null : getPointBounds([min, { x: max.x + 1, y: max.y + 1 }], 0);
+  const x = clampNumber(left - SAMPLE_MARGIN, 0, size.width - 1);
+  const y = clampNumber(top - SAMPLE_MARGIN, 0, size.height - 1);
+  const width = clampNumber(right + SAMPLE_MARGIN - x, 1, size.width - x);
+  const height = clampNumber(bottom + SAMPLE_MARGIN - y, 1, size.height - y);
+  return { x, y, width, height };
 }
 
 /**
  * Returns the coverage that turns `beforeMask` into `afterMask` when it is drawn with source-over
- * (`mode` "keep") or destination-out ("erase"), or null if the masks are equal.
+ * (for a "keep" stroke) or destination-out (for an "erase" stroke).
  */
 export function encodeMaskDifference(
   beforeMask: SkImage,
   afterMask: SkImage,
-  mode: BrushStroke['mode'],
-): MaskDifference | null {
-  const [before, after] = [readAlpha(beforeMask), readAlpha(afterMask)];
-  const maskWidth = beforeMask.width();
-  const bounds = findChangedBounds(before, after, maskWidth);
-  if (!bounds) return null;
+  stroke: BrushStroke,
+): MaskDifference {
+  const size = getImageSize(beforeMask);
+  const before = readMaskPixels(beforeMask, { x: 0, y: 0, ...size });
+  const after = readMaskPixels(afterMask, { x: 0, y: 0, ...size });
+  const bounds = findChangedBounds(before, after, size, stroke);
 
   const { width, height } = bounds;
-  const targetAlpha = mode === 'keep' ? 255 : 0;
+  const targetAlpha = stroke.mode === 'keep' ? 255 : 0;
   const coverage = new Uint8ClampedArray(width * height);
   for (let y = 0; y < height; y++) {
-    const rowOffset = (bounds.y + y) * maskWidth + bounds.x;
-    for (let x = 0; x < width; x++) {
-      const alpha = before[rowOffset + x];
+    let alphaIndex = 4 * ((bounds.y + y) * size.width + bounds.x) + 3;
+    for (let x = 0; x < width; x++, alphaIndex += 4) {
+      const alpha = before[alphaIndex];
       if (alpha === targetAlpha) continue;
-      coverage[y * width + x] = (255 * (after[rowOffset + x] - alpha)) / (targetAlpha - alpha);
+      coverage[y * width + x] = (255 * (after[alphaIndex] - alpha)) / (targetAlpha - alpha);
     }
   }
 

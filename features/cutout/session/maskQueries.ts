@@ -25,10 +25,24 @@ export function estimateMaskBounds(mask: SkImage): Rect | null {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
 }
 
+/** Returns four bytes per pixel of the integer rectangle `rect`. The last is the coverage. */
+export function readMaskPixels(mask: SkImage, { x, y, width, height }: Rect): Uint8Array {
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const pixels = mask.readPixels(x, y, info);
+  if (!(pixels instanceof Uint8Array)) {
+    throw new Error(`Cannot read ${width} × ${height} mask pixels at (${x}, ${y}).`);
+  }
+  return pixels;
+}
+
 export function isPointCovered(mask: SkImage, { x, y }: Point): boolean {
-  const info = { width: 1, height: 1, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
-  const pixels = mask.readPixels(Math.floor(x), Math.floor(y), info);
-  return pixels !== null && pixels[0] >= 128;
+  const [, , , alpha] = readMaskPixels(mask, {
+    x: Math.floor(x),
+    y: Math.floor(y),
+    width: 1,
+    height: 1,
+  });
+  return alpha >= 128;
 }
 
 /** Returns a data URI of the part of `photo` that `mask` covers within `bounds`. */
