@@ -4,10 +4,10 @@ import { Screen } from '@/components/Screen';
 import { useLibrary } from '@/context/stores';
 import { selectCameraStickers } from '@/domain/selectors';
 import { CameraStage } from '@/features/camera-model/CameraStage';
+import { CameraBackdrop } from '@/features/camera-model/components/CameraBackdrop';
 import { useLaunchRecovery } from '@/features/photo-source/hooks/useLaunchRecovery';
 import { useCurrentCamera } from '@/hooks/useCurrentCamera';
 import { CameraPager } from './components/CameraPager';
-import { ModelFallback } from './components/ModelFallback';
 import { ShelfActions } from './components/ShelfActions';
 import { ShelfHeader } from './components/ShelfHeader';
 import { StickerStrip } from './components/StickerStrip';
@@ -26,6 +26,7 @@ export function CameraShelf({ landingStickerId, onLandingEnd }: CameraShelfProps
 
   return (
     <Screen>
+      <CameraBackdrop bodyColor={camera.bodyColor} />
       <ShelfHeader stickerCount={stickers.length} />
       <CameraPager camera={camera}>
         <CameraStage
@@ -34,7 +35,6 @@ export function CameraShelf({ landingStickerId, onLandingEnd }: CameraShelfProps
           onStickerPress={openSticker}
           landingStickerId={landingStickerId}
           onLandingEnd={onLandingEnd}
-          fallback={<ModelFallback camera={camera} />}
           style={styles.stage}
         />
       </CameraPager>

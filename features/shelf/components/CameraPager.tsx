@@ -24,7 +24,7 @@ const PAGING_DISTANCE = 56;
 /** Seconds of the release velocity that count toward `PAGING_DISTANCE`. */
 const FLING_SECONDS = 0.1;
 const EDGE_RESISTANCE = 0.25;
-const STAGE_ASPECT_RATIO = 1.15;
+const STAGE_ASPECT_RATIO = 1.1;
 const SLIDE_TIMING = { duration: 320, easing: Easing.out(Easing.cubic) };
 
 /**
