@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants';
+import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
 import { Icon, type IconName } from './Icon';
 import { LockBadge } from './LockBadge';
@@ -13,6 +13,8 @@ interface ToolButtonProps extends Omit<TouchableProps, 'children'> {
   isActive?: boolean;
   isLocked?: boolean;
   isDestructive?: boolean;
+  /** `surface` is for a button that is not on a panel. */
+  variant?: 'muted' | 'surface';
 }
 
 /** A round icon above a label. */
@@ -22,6 +24,7 @@ export function ToolButton({
   isActive,
   isLocked,
   isDestructive,
+  variant = 'muted',
   style,
   ...props
 }: ToolButtonProps) {
@@ -35,7 +38,14 @@ export function ToolButton({
       style={[styles.button, style]}
       {...props}
     >
-      <View style={[styles.circle, isActive && styles.active, isDestructive && styles.destructive]}>
+      <View
+        style={[
+          styles.circle,
+          styles[variant],
+          isActive && styles.active,
+          isDestructive && styles.destructive,
+        ]}
+      >
         <Icon name={icon} color={isActive ? 'onPrimary' : inactiveIconColor} />
         {isLocked && <LockBadge />}
       </View>
@@ -54,8 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceMuted,
   },
+  muted: { backgroundColor: colors.surfaceMuted },
+  surface: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
   active: { backgroundColor: colors.primary },
   destructive: { backgroundColor: colors.dangerTint },
 }));

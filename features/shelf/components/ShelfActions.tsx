@@ -16,6 +16,7 @@ export function ShelfActions({ cameraId }: { cameraId: string }) {
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <ToolButton
+        variant="surface"
         icon="grid"
         label={t('shelf.collection')}
         onPress={() => navigation.navigate('StickerGrid')}
@@ -30,6 +31,7 @@ export function ShelfActions({ cameraId }: { cameraId: string }) {
         style={styles.mainAction}
       />
       <ToolButton
+        variant="surface"
         icon="sliders"
         label={t('shelf.customize')}
         onPress={() => navigation.navigate('Studio', { cameraId })}
