@@ -12,9 +12,8 @@ import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/useAction';
 import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
-import type { CutoutSession } from '../session/cutoutSession';
+import type { CutoutSession, CutoutState } from '../session/cutoutSession';
 import { listChangedLayers } from '../session/layers';
-import type { CutoutState } from '../session/cutoutSession';
 
 function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
   return (

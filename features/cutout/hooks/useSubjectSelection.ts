@@ -28,7 +28,9 @@ export function useSubjectSelection(session: CutoutSession) {
     haptics.playHaptic('impact');
     for (const point of points) {
       setSearchPoint(point);
-      if (await session.selectSubject(point)) {
+      const outcome = await session.selectSubject(point);
+      if (outcome === 'closed') return;
+      if (outcome === 'selected') {
         setLiftCount((count) => count + 1);
         AccessibilityInfo.announceForAccessibility(t('cutout.hint.lifted.title'));
         return;

@@ -13,7 +13,7 @@ import type { Rect, Size } from '@/domain/geometry';
 import { renderImage } from '@/imaging/images';
 import type { BrushStroke } from '@/imaging/segmentation';
 import { formatStrokePath } from '../utils/strokePath';
-import { getLayerBounds, listChangedLayers, type Layer, type LayerList } from './layers';
+import { getRectBounds, listChangedLayers, type Layer, type LayerList } from './layers';
 
 export interface ComposedMask {
   layers: LayerList;
@@ -68,7 +68,7 @@ export function composeMask(
     canvas.clear(Skia.Color('transparent'));
     if (previous) canvas.drawImage(previous.image, 0, 0);
     if (changedLayers.length === 0) return;
-    const changedBounds = getLayerBounds(changedLayers);
+    const changedBounds = getRectBounds(changedLayers.map(({ bounds }) => bounds));
     canvas.clipRect(changedBounds, ClipOp.Intersect, false);
     canvas.clear(Skia.Color('transparent'));
     for (const layer of layers.filter(({ bounds }) => hasOverlap(bounds, changedBounds))) {

@@ -12,6 +12,7 @@ import type { CutoutHistory } from './historyFormat';
 import type { HistoryStorage } from './historyStorage';
 import {
   getPointBounds,
+  getRectBounds,
   listStrokes,
   listSubjects,
   type Layer,
@@ -23,6 +24,8 @@ import { encodeMaskDifference } from './maskDifference';
 import { estimateMaskBounds, isPointCovered, renderThumbnailUri } from './maskQueries';
 
 const ANTI_ALIASING_MARGIN = 1;
+/** A segmenter's bounds can leave out the faintest pixels of a soft edge. */
+const SOFT_EDGE_MARGIN = 16;
 
 export interface PendingStroke extends BrushStroke {
   id: string;
@@ -123,18 +126,20 @@ export function createCutoutSession({
     photo,
     photoSize,
 
-    /** Resolves to true if the mask covers a subject at `point` afterwards. */
-    async selectSubject(point: Point): Promise<boolean> {
-      if (isPointCovered(store.getState().mask, point)) return true;
+    /** Adds the subject at `point`, unless the mask already covers that point. */
+    async selectSubject(point: Point): Promise<'selected' | 'noSubject' | 'closed'> {
+      if (isPointCovered(store.getState().mask, point)) return 'selected';
       const subject = await services.segmentation.segmentSubject(photoUri, point);
-      if (!subject) return false;
+      if (isClosed) return 'closed';
+      if (!subject) return 'noSubject';
       const pngBytes = await services.cacheFiles.readUri(subject.maskUri);
       await enqueueEdit(() => {
         const imagePath = storage.createImagePath();
         storage.addImage(imagePath, pngBytes);
-        return appendLayer({ kind: 'subject', id: createId(), bounds: subject.bounds, imagePath });
+        const bounds = getRectBounds([subject.bounds], SOFT_EDGE_MARGIN);
+        return appendLayer({ kind: 'subject', id: createId(), bounds, imagePath });
       });
-      return true;
+      return 'selected';
     },
 
     removeSubject: (subjectId: string): Promise<void> =>

@@ -64,10 +64,10 @@ export function getPointBounds(points: readonly Point[], margin: number): Rect {
   return { x, y, width, height };
 }
 
-export function getLayerBounds(layers: LayerList): Rect {
-  const corners = layers.flatMap(({ bounds: { x, y, width, height } }) => [
+export function getRectBounds(rects: readonly Rect[], margin = 0): Rect {
+  const corners = rects.flatMap(({ x, y, width, height }) => [
     { x, y },
     { x: x + width, y: y + height },
   ]);
-  return getPointBounds(corners, 0);
+  return getPointBounds(corners, margin);
 }
