@@ -24,7 +24,7 @@ test('cutout lift', async ({ page }) => {
 
   // The segmenter waits until the progress state has been captured.
   const segmentationGate = await page.evaluateHandle(() => {
-    const { segmentation } = peelcam.environment.services;
+    const { segmentation } = peelcam.services;
     const { segmentSubject } = segmentation;
     const gate = { open: () => {}, isReady: false };
     segmentation.segmentSubject = async (photoUri, photoPoint) => {
@@ -129,7 +129,7 @@ test('cutout of a transparent photo', async ({ page }) => {
 test('cutout of an unreadable photo', async ({ page }) => {
   await openApp(page);
   const failRead = await page.evaluateHandle(() => {
-    const { documentFiles } = peelcam.environment.services;
+    const { documentFiles } = peelcam.services;
     const { readBytes } = documentFiles;
     const control = { reject: () => {} };
     documentFiles.readBytes = (path) =>
