@@ -18,7 +18,8 @@ const FACE_VIEWS: Record<CameraFace, Omit<Pose, 'zoom'>> = {
 };
 const FACE_CYCLE: CameraFace[] = ['front', 'right', 'back', 'left', 'top'];
 
-export const MAX_ZOOM = 2.2;
+const MAX_ZOOM = 2.2;
+const CLOSE_UP_ZOOM = 1.6;
 const MIN_ZOOM = 0.8;
 const MIN_PITCH = -0.7;
 const MAX_PITCH = 1.3;
@@ -103,8 +104,8 @@ export class Orbit {
     this.jumpTo({ ...this.pose, zoom: clampNumber(this.pose.zoom * factor, MIN_ZOOM, MAX_ZOOM) });
   }
 
-  zoomTo(zoom: number): void {
-    this.animateTo({ zoom }, TURN_RATE);
+  toggleZoom(): void {
+    this.animateTo({ zoom: this.target.zoom === 1 ? CLOSE_UP_ZOOM : 1 }, TURN_RATE);
   }
 
   /** Takes the shorter way around. */

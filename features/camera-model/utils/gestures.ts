@@ -17,6 +17,12 @@ export function createRotationGesture(orbit: Orbit) {
     });
 }
 
+export function createZoomGesture(orbit: Orbit) {
+  return Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => orbit.zoomBy(scaleChange));
+}
+
 export function createTapGesture(onTap: (point: Point) => void) {
   return Gesture.Tap()
     .runOnJS(true)

@@ -1,0 +1,20 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BottomPanel } from '@/components/BottomPanel';
+import { SPACING } from '@/constants';
+
+/** The controls below the model. They scroll before they take half of the screen from it. */
+export function ControlPanel({ children }: PropsWithChildren) {
+  return (
+    <BottomPanel style={styles.panel}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '48%' },
+  content: { gap: SPACING.sm },
+});
