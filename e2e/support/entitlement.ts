@@ -24,3 +24,10 @@ export async function purchasePro(page: Page) {
   await getButton(getPaywall(page), /^(Subscribe|Upgrade)$/).click();
   await getButton(getPaywall(page), 'Continue').click();
 }
+
+export function countCameras(page: Page) {
+  return page.evaluate(() => {
+    const { cameras } = peelcam.stores.library.getState().library;
+    return [...cameras.values()].filter(({ deleted }) => !deleted).length;
+  });
+}

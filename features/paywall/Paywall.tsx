@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomPanel } from '@/components/BottomPanel';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { ProWordmark } from '@/components/ProWordmark';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SPACING } from '@/constants';
+import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/constants';
 import { useServices } from '@/context/services';
 import { useIsPro } from '@/context/stores';
 import { useTheme } from '@/context/theme';
@@ -17,6 +18,7 @@ import { BenefitList } from './components/BenefitList';
 import { CheckoutForm } from './components/CheckoutForm';
 import { ExcessList } from './components/ExcessList';
 import { FreeAlternative } from './components/FreeAlternative';
+import { StyleShowcase } from './components/StyleShowcase';
 import { usePaywallRequest } from './usePaywall';
 import { describeReason } from './utils/describeReason';
 
@@ -73,7 +75,9 @@ export function Paywall() {
         style={[styles.closeButton, { top: insets.top + SPACING.sm }]}
       />
       <ScrollView contentContainerStyle={styles.scrollContent}>
+        {!isCompact && <ProWordmark style={styles.wordmark} />}
         <View style={styles.content}>
+          <StyleShowcase maxHeight={height * (isPro ? 0.22 : 0.18)} />
           <View style={styles.headline}>
             <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
               {title}
@@ -99,6 +103,7 @@ export function Paywall() {
 
 const styles = StyleSheet.create({
   closeButton: { position: 'absolute', left: SPACING.md, zIndex: 1 },
+  wordmark: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.sm },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -100,7 +100,7 @@ function onEntitlementChange(listener: (entitlement: Entitlement) => void): () =
   return () => subscription.remove();
 }
 
-export function createDeviceBilling(_storage?: unknown): BillingService {
+export function createDeviceBilling(): BillingService {
   return {
     getProducts,
     purchasePlan,

@@ -1,0 +1,100 @@
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { MAX_CONTENT_WIDTH, RADIUS, SWATCH_COLORS } from '@/constants';
+import {
+  CONFETTI,
+  SHOWCASE_ASPECT_RATIO,
+  SHOWCASE_SLOTS,
+  type ShowcaseSlot,
+} from '../config/showcase';
+import { useShowcaseUris } from '../hooks/useShowcaseUris';
+
+interface ShowcaseStickerProps {
+  uri: string;
+  slot: ShowcaseSlot;
+  height: number;
+  zIndex: number;
+}
+
+/** Springs from the middle to its slot. With Reduce Motion, `withSpring` skips to the end. */
+function ShowcaseSticker({ uri, slot, height, zIndex }: ShowcaseStickerProps) {
+  const { size, x, y, rotationDeg } = slot;
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withSpring(1, { duration: 500, dampingRatio: 0.6 })), [progress]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, 2 * progress.get()),
+    transform: [
+      { translateX: x * height * progress.get() },
+      { translateY: y * height * progress.get() },
+      { rotate: `${rotationDeg * progress.get()}deg` },
+      { scale: 0.6 + 0.4 * progress.get() },
+    ],
+  }));
+
+  const side = size * height;
+  return (
+    <Animated.View style={[styles.layer, { width: side, height: side, zIndex }, animatedStyle]}>
+      <Image
+        testID="showcase-sticker"
+        source={uri}
+        contentFit="contain"
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+/** The user's own sticker, fanned out in three Pro styles. */
+export function StyleShowcase({ maxHeight }: { maxHeight: number }) {
+  const { t } = useTranslation();
+  const uris = useShowcaseUris();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const height = Math.min(maxHeight, width / SHOWCASE_ASPECT_RATIO);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('paywall.showcase')}
+      style={[styles.stage, { height }]}
+    >
+      {CONFETTI.map(({ color, x, y, size }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.confetti,
+            {
+              width: size,
+              height: size,
+              backgroundColor: SWATCH_COLORS[color],
+              transform: [{ translateX: x * height }, { translateY: y * height }],
+            },
+          ]}
+        />
+      ))}
+      {SHOWCASE_SLOTS.map(
+        (slot, index) =>
+          uris[index] && (
+            <ShowcaseSticker
+              key={index}
+              uri={uris[index]}
+              slot={slot}
+              height={height}
+              zIndex={SHOWCASE_SLOTS.length - index}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute' },
+  confetti: { position: 'absolute', borderRadius: RADIUS.pill },
+});

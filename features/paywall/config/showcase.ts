@@ -1,0 +1,57 @@
+import { SWATCH_COLORS, type SwatchName } from '@/constants';
+import type { StickerStyle } from '@/domain/records';
+import { DEFAULT_STYLE } from '@/domain/style';
+
+export interface ShowcaseSlot {
+  style: StickerStyle;
+  /** The size, and the center's offset from the middle, as fractions of the showcase's height. */
+  size: number;
+  x: number;
+  y: number;
+  rotationDeg: number;
+}
+
+const SHADOWED_STYLE: StickerStyle = { ...DEFAULT_STYLE, shadowOpacity: 0.3 };
+
+/** In rendering order. The first slot is in front. */
+export const SHOWCASE_SLOTS: ShowcaseSlot[] = [
+  {
+    style: { ...SHADOWED_STYLE, outlineWidth: 18, material: 'holo' },
+    size: 1.04,
+    x: 0,
+    y: 0,
+    rotationDeg: -3,
+  },
+  {
+    style: { ...SHADOWED_STYLE, filterId: 'duotone', frame: 'instant' },
+    size: 0.8,
+    x: -0.62,
+    y: 0.06,
+    rotationDeg: -12,
+  },
+  {
+    style: {
+      ...SHADOWED_STYLE,
+      filterId: 'comic',
+      outlineWidth: 18,
+      outlineColor: SWATCH_COLORS.yellow,
+    },
+    size: 0.76,
+    x: 0.62,
+    y: 0.08,
+    rotationDeg: 12,
+  },
+];
+
+/** The width that the slots need, divided by the showcase's height. */
+export const SHOWCASE_ASPECT_RATIO = 2.2;
+
+/** Dots behind the stickers. `x` and `y` are as in a slot, and `size` is in points. */
+export const CONFETTI: { color: SwatchName; x: number; y: number; size: number }[] = [
+  { color: 'peach', x: -0.5, y: -0.44, size: 10 },
+  { color: 'sage', x: -0.98, y: 0.44, size: 8 },
+  { color: 'yellow', x: -0.34, y: 0.5, size: 6 },
+  { color: 'rose', x: 0.52, y: -0.42, size: 8 },
+  { color: 'blue', x: 0.96, y: -0.3, size: 10 },
+  { color: 'peach', x: 0.98, y: 0.46, size: 6 },
+];
