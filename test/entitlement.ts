@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { getStores } from '@/stores/appStores';
 import type { TestServices } from './createTestServices';
+import { pressButton } from './pressButton';
 
 /** Works before and after rendering. The subscription survives a restart on the same storage. */
 export async function grantPro(services: TestServices) {
@@ -19,8 +20,6 @@ export async function expirePro(services: TestServices) {
 
 /** Buys the selected plan on the open paywall and leaves the paywall. */
 export async function purchasePro() {
-  for (const name of [/^(Subscribe|Upgrade)$/, 'Continue']) {
-    const button = await screen.findByRole('button', { name, disabled: false });
-    await act(async () => fireEvent.press(button));
-  }
+  await pressButton(/^(Subscribe|Upgrade)$/);
+  await pressButton('Continue');
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { OverlayProvider } from '@/context/overlays/OverlayProvider';
@@ -8,9 +8,12 @@ import { ServicesContext } from '@/context/services';
 import { i18n } from '@/i18n';
 import { buildCamera } from '@/test/builders';
 import { grantPro, purchasePro } from '@/test/entitlement';
+import { pressButton } from '@/test/pressButton';
 import { loadTestApp } from '@/test/renderScreen';
 import { Paywall } from './Paywall';
 import { usePaywall, type PaywallReason } from './usePaywall';
+
+jest.mock('./hooks/useShowcaseUris', () => ({ useShowcaseUris: () => [] }));
 
 const Stack = createNativeStackNavigator();
 const fullCamera = buildCamera({ name: 'Full' });
@@ -46,11 +49,6 @@ async function openPaywall(reason: PaywallReason, callCount = 1) {
       onReady.mock.lastCall[0](reason).then(onOutcome);
   });
   return { services, navigationRef, onOutcome };
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 test('the close button resolves to dismissed', async () => {

@@ -18,18 +18,20 @@ export const PRODUCT_IDS: Record<Plan, string> = {
   monthly: 'app.peelcam.pro.monthly',
 };
 
-function grantsPro({ state }: NativeTransaction): boolean {
-  return state === 'purchased';
-}
-
 function deriveEntitlement(transactions: NativeTransaction[]): Entitlement {
   const subscriptions = PLANS.flatMap((plan) =>
     transactions
-      .filter((transaction) => transaction.productId === PRODUCT_IDS[plan])
-      .filter(grantsPro)
+      .filter(({ productId, state }) => productId === PRODUCT_IDS[plan] && state === 'purchased')
       .map(({ expiresAt }) => ({ plan, expiresAt: expiresAt ?? null })),
   );
   return createEntitlement(subscriptions[0] ?? null);
+}
+
+/** Returns null if `transactions` hold neither an active nor a pending subscription. */
+function derivePurchaseResult(transactions: NativeTransaction[]): PurchaseResult | null {
+  const entitlement = deriveEntitlement(transactions);
+  if (entitlement.isPro) return { status: 'purchased', entitlement };
+  return transactions.some(({ state }) => state === 'pending') ? { status: 'pending' } : null;
 }
 
 /** A failure does not withhold Pro: the transaction stays unfinished, and the next query retries. */
@@ -53,36 +55,36 @@ async function getProducts(): Promise<Product[]> {
   return products;
 }
 
-async function getEntitlement(): Promise<Entitlement> {
+async function loadTransactions(): Promise<NativeTransaction[]> {
   // Offline, both stores answer from a local cache, which must not count as a check.
   const { isConnected } = await NetInfo.fetch();
   if (isConnected === false) throw new Error('The store is unreachable: the device is offline.');
 
   const transactions = await getBillingModule().queryTransactions();
   await finishTransactions(transactions);
-  const entitlement = deriveEntitlement(transactions);
-  // A connection without Internet access also gives an empty list, but fails a product query.
+  return transactions;
+}
+
+async function getEntitlement(): Promise<Entitlement> {
+  const entitlement = deriveEntitlement(await loadTransactions());
+  // A connection without Internet access can also give an empty list, but fails a product query.
   if (!entitlement.isPro) await getBillingModule().queryProducts(Object.values(PRODUCT_IDS));
   return entitlement;
 }
 
 async function purchasePlan(plan: Plan): Promise<PurchaseResult> {
-  // Google Play would sell the second plan to a subscriber of the first, and bill for both.
-  const existingEntitlement = await getEntitlement();
-  if (existingEntitlement.isPro) return { status: 'purchased', entitlement: existingEntitlement };
+  // Google Play would sell the second plan to a buyer of the first, and bill for both.
+  const existingResult = derivePurchaseResult(await loadTransactions());
+  if (existingResult) return existingResult;
 
   const { outcome, transactions } = await getBillingModule().purchaseProduct(PRODUCT_IDS[plan]);
-  if (outcome === 'cancelled') return { status: 'cancelled' };
-  if (outcome === 'pending' || transactions.some(({ state }) => state === 'pending')) {
-    return { status: 'pending' };
-  }
+  if (outcome === 'cancelled' || outcome === 'pending') return { status: outcome };
   await finishTransactions(transactions);
-  const entitlement =
-    outcome === 'alreadyOwned' ? await getEntitlement() : deriveEntitlement(transactions);
-  if (!entitlement.isPro) {
-    throw new Error(`The purchase of ${PRODUCT_IDS[plan]} gave no active, verified transaction.`);
-  }
-  return { status: 'purchased', entitlement };
+  const result = derivePurchaseResult(
+    outcome === 'alreadyOwned' ? await loadTransactions() : transactions,
+  );
+  if (result) return result;
+  throw new Error(`The purchase of ${PRODUCT_IDS[plan]} gave no active, verified transaction.`);
 }
 
 async function restorePurchases(): Promise<Entitlement | null> {

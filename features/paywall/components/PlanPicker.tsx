@@ -45,28 +45,35 @@ export function PlanPicker({ products, selectedPlan, onSelect }: PlanPickerProps
     <View role="radiogroup" style={groupStyle}>
       {products.map(({ plan, displayPrice }) => {
         const isSelected = plan === selectedPlan;
+        const name = t(`paywall.plan.${plan}.name`);
+        const period = t(`paywall.plan.${plan}.period`);
+        const saving =
+          plan === 'annual' && savingPercent
+            ? t('paywall.saving', { percent: savingPercent })
+            : null;
         return (
           <Touchable
             key={plan}
             role="radio"
+            aria-label={[name, `${displayPrice} ${period}`, saving].filter(Boolean).join(', ')}
             aria-checked={isSelected}
             onPress={() => onSelect(plan)}
             style={[styles.card, !isStacked && styles.columnCard, isSelected && styles.selected]}
           >
             <View style={styles.nameRow}>
-              <Text variant="label">{t(`paywall.plan.${plan}.name`)}</Text>
+              <Text variant="label">{name}</Text>
               <View style={[styles.radio, isSelected && styles.selectedRadio]}>
                 {isSelected && <Icon name="check" size={12} color="onPro" />}
               </View>
             </View>
             <Text variant={hasLongPrice ? 'bodyStrong' : 'heading'}>{displayPrice}</Text>
             <Text variant="footnote" color="textSecondary">
-              {t(`paywall.plan.${plan}.period`)}
+              {period}
             </Text>
-            {plan === 'annual' && savingPercent !== null && (
+            {saving !== null && (
               <View style={styles.badge}>
                 <Text variant="caption" color="onPrimary" isInBar>
-                  {t('paywall.saving', { percent: savingPercent })}
+                  {saving}
                 </Text>
               </View>
             )}
