@@ -53,7 +53,7 @@ function isWebpTruncated(bytes: Uint8Array): boolean {
   return RIFF_HEADER_LENGTH + createView(bytes).getUint32(4, isLittleEndian) > bytes.length;
 }
 
-/** HEIC and AVIF hold their pixels in the `mdat` box. Vendor data may follow the last box. */
+/** HEIC and AVIF hold their pixels in the `mdat` box. Vendor data may follow it. */
 function isHeifTruncated(bytes: Uint8Array): boolean {
   const view = createView(bytes);
   let offset = 0;
@@ -65,7 +65,7 @@ function isHeifTruncated(bytes: Uint8Array): boolean {
     if (hasText(bytes, offset + 4, 'mdat')) return offset + boxLength > bytes.length;
     offset += boxLength;
   }
-  return offset !== bytes.length;
+  return true;
 }
 
 export function isJpeg(bytes: Uint8Array): boolean {
