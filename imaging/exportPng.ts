@@ -11,18 +11,18 @@ export interface ExportLimits {
 }
 
 /** Distances between the color values that remain, from lossless to coarse. Each keeps white. */
-const COLOR_STEPS = [1, 3, 5, 8, 16, 32, 64];
+const COLOR_STEPS = [1, 3, 5, 8, 16, 32, 64, 128];
 
-// Fewer distinct color values compress better. Alpha is unchanged, so edges stay smooth.
+// Fewer distinct values compress better. Alpha has finer steps, so edges and shadows stay smooth.
 const QUANTIZE_SHADER = `
 uniform shader image;
-uniform float colorStep;
+uniform float4 steps;
 
 half4 main(float2 position) {
   float4 color = image.eval(position);
-  float3 straightColor = color.rgb / max(color.a, 0.0001);
-  float3 quantizedColor = min(floor(straightColor / colorStep + 0.5) * colorStep, 1.0);
-  return half4(quantizedColor * color.a, color.a);
+  float4 straightColor = float4(color.rgb / max(color.a, 0.0001), color.a);
+  float4 quantizedColor = min(floor(straightColor * 255.0 / steps + 0.5) * steps / 255.0, 1.0);
+  return half4(quantizedColor.rgb * quantizedColor.a, quantizedColor.a);
 }`;
 
 function scaleSize({ width, height }: Size, longerSide: number): Size {
@@ -39,7 +39,8 @@ function encodeQuantizedPng(image: SkImage, size: Size, colorStep: number): Uint
   if (!effect) throw new Error('Cannot compile QUANTIZE_SHADER.');
   const { Decal } = TileMode;
   const imageShader = image.makeShaderOptions(Decal, Decal, FilterMode.Nearest, MipmapMode.None);
-  const shader = effect.makeShaderWithChildren([colorStep / 255], [imageShader]);
+  const steps = [colorStep, colorStep, colorStep, Math.ceil(colorStep / 4)];
+  const shader = effect.makeShaderWithChildren(steps, [imageShader]);
   const paint = Skia.Paint();
   paint.setShader(shader);
   const result = renderImage(size, (canvas) => {

@@ -22,7 +22,7 @@ let photos;
 const getDraft = () => app.stores.draft.getState().draft;
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
+  const button = screen.getByRole('button', { name });
   await act(async () => void fireEvent.press(button));
 }
 
@@ -55,7 +55,10 @@ describe('the Source Picker', () => {
     [/Take photo/, 'camera'],
     [/Choose from library/, 'library'],
   ])('%s imports a photo of origin %s and opens Cutout', async (sourceName, origin) => {
-    photos.pickResult = { status: 'picked', photo: await photos.createPickedPhoto(buildPhotoFile()) };
+    photos.pickResult = {
+      status: 'picked',
+      photo: await photos.createPickedPhoto(buildPhotoFile()),
+    };
     const { listScreens } = await launchApp();
 
     await choosePhoto(sourceName);

@@ -12,7 +12,7 @@ jest.mock('@/features/placement/StickerPlacement', () => ({ StickerPlacement: ()
 const CREATED_AT = new Date(2027, 0, 8, 14, 3, 22).getTime();
 
 async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const control = screen.getByRole(role, { name });
   await act(async () => void fireEvent.press(control));
 }
 

@@ -135,7 +135,10 @@ describe('transparency', () => {
 
     const draft = await importFile(buildPhotoFile(undefined, ImageFormat.PNG));
 
-    expect(draft).toMatchObject({ initialMaskPath: null, sourcePath: expect.stringMatching(/jpg$/) });
+    expect(draft).toMatchObject({
+      initialMaskPath: null,
+      sourcePath: expect.stringMatching(/jpg$/),
+    });
   });
 
   test('the rounded corners of a screenshot are neither a mask nor black', async () => {
