@@ -55,7 +55,9 @@ export function planPull(
   { local, remote, now, defaultCameraName }: PullState,
 ): Required<RecordChanges> {
   const changes = filterNewerRecords(pulledRecords, local);
-  const hasNewCamera = changes.cameras.some(({ id, deleted }) => !deleted && !local.cameras.has(id));
+  const hasNewCamera = changes.cameras.some(
+    ({ id, deleted }) => !deleted && !local.cameras.has(id),
+  );
   const cameras = selectCameras(local)
     .filter((camera) => hasNewCamera && isUnusedDefaultCamera(camera, local, remote))
     .map((camera) => markDeleted(camera, now));

@@ -10,7 +10,8 @@ import { createDirectoryCloudStore } from './directoryCloudStore';
 
 const RAW_BATCH_PATH = 'dev-batch.json';
 
-export type CloudFault = 'none' | 'offline' | 'noAccount' | 'quotaFull' | 'retryLater' | 'storeDeleted';
+export type CloudFault =
+  'none' | 'offline' | 'noAccount' | 'quotaFull' | 'retryLater' | 'storeDeleted';
 
 export interface CloudSimulation {
   fault: CloudFault;

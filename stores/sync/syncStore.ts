@@ -72,7 +72,10 @@ export function createSyncStore(
     signedInAccountId = await syncPlatform.cloudStore.getAccountId(isInteractive);
     if (store.getState().accountId === null) await saveSettings({ accountId: signedInAccountId });
     if (store.getState().accountId !== signedInAccountId) return 'accountChanged';
-    const options = { signal, onProgress: (progress: SyncProgress) => store.setState({ progress }) };
+    const options = {
+      signal,
+      onProgress: (progress: SyncProgress) => store.setState({ progress }),
+    };
     await service.pullChanges(options);
     await service.pushChanges(options);
     await saveSettings({ lastSyncAt: Date.now() });

@@ -92,8 +92,10 @@ export function createDriveStore(
   return {
     async getAccountId(isInteractive) {
       // The client clears a rejected token, so the second attempt has a new one.
-      const accountId = (await fetchAccountId(isInteractive)) ?? (await fetchAccountId(isInteractive));
-      if (accountId === null) throw new CloudError('noAccount', 'Drive rejected a new access token.');
+      const accountId =
+        (await fetchAccountId(isInteractive)) ?? (await fetchAccountId(isInteractive));
+      if (accountId === null)
+        throw new CloudError('noAccount', 'Drive rejected a new access token.');
       return accountId;
     },
 

@@ -75,7 +75,10 @@ async function planDownloads(context: SyncContext, incomingStickers: Sticker[]) 
     stickers.set(sticker.id, await recoverImages(context, sticker));
   }
   for (const sticker of incomingStickers) {
-    if (library.cameras.has(sticker.cameraId) || mirror.getLibrary().cameras.has(sticker.cameraId)) {
+    if (
+      library.cameras.has(sticker.cameraId) ||
+      mirror.getLibrary().cameras.has(sticker.cameraId)
+    ) {
       stickers.set(sticker.id, sticker);
     }
   }
@@ -86,7 +89,9 @@ async function planDownloads(context: SyncContext, incomingStickers: Sticker[]) 
     const isIncoming = sticker !== library.stickers.get(sticker.id);
     if (isIncoming && !(await hasObtainableImages(context, sticker))) continue;
     const missingPaths = await listMissingPaths(files, listReferencedPaths(library, [sticker]));
-    const paths = missingPaths.filter((path) => mirror.index.hasKey(path) && !plannedPaths.has(path));
+    const paths = missingPaths.filter(
+      (path) => mirror.index.hasKey(path) && !plannedPaths.has(path),
+    );
     for (const path of paths) plannedPaths.add(path);
     if (isIncoming || paths.length > 0) downloads.push({ sticker, paths });
   }

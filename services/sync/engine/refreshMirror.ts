@@ -5,7 +5,7 @@ import type { SyncContext } from './SyncContext';
 import { downloadObject, runConcurrently } from './transfers';
 
 async function listAllPages({ cloudStore, mirror }: SyncContext): Promise<void> {
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await cloudStore.listChanges(mirror.getCursor());
     mirror.applyPage(page);
     hasMore = page.hasMore;

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS } from '@/constants';
+import { createThemedStyles } from '@/context/theme';
+import type { SyncProgress } from '@/services/sync/engine/SyncContext';
+
+export function SyncProgressBar({ completedCount, totalCount }: SyncProgress) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('sync.syncing.title')}
+      aria-valuemin={0}
+      aria-valuemax={totalCount}
+      aria-valuenow={completedCount}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${(completedCount / totalCount) * 100}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.trackInactive },
+  fill: { height: 6, minWidth: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));
