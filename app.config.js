@@ -99,5 +99,6 @@ module.exports = {
     ],
     // 20,000 stickers exceed the default of 6 MB.
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
+    './plugins/withoutMetricsUploader',
   ],
 };

@@ -50,6 +50,14 @@ describe('Android', () => {
     ]);
   });
 
+  test("Google's metrics uploader is removed", () => {
+    const discovery = manifest.application[0].service.find(({ $ }) =>
+      $['android:name'].endsWith('TransportBackendDiscovery'),
+    );
+
+    expect(discovery['meta-data']).toMatchObject([{ $: { 'tools:node': 'remove' } }]);
+  });
+
   test('AsyncStorage may grow to 256 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
@@ -98,8 +106,11 @@ describe('iOS', () => {
 
 test.each(['apple', 'android'])('autolinking finds every local module for %s', (platform) => {
   const { modules } = runExpoTool('expo-modules-autolinking', 'resolve', '--platform', platform);
+  const expectedNames = readdirSync('modules').filter((name) =>
+    jest.requireActual(`./modules/${name}/expo-module.config.json`).platforms.includes(platform),
+  );
 
   expect(modules.map(({ packageName }) => packageName)).toEqual(
-    expect.arrayContaining(readdirSync('modules')),
+    expect.arrayContaining(expectedNames),
   );
 });
