@@ -11,7 +11,7 @@ export const DEFAULT_STYLE: StickerStyle = {
   shadowOpacity: 0,
   shadowOffset: { x: 6, y: 10 },
   text: null,
-  textFont: 'fredoka',
+  textFont: 'rounded',
   frame: 'none',
   material: 'none',
 };
@@ -41,4 +41,10 @@ export function removeProStyling({ filterId }: StickerStyle): StickerStyle {
 export function normalizeStyle(style: StickerStyle): StickerStyle | null {
   if (hasProStyling(style)) return style;
   return style.filterId === DEFAULT_STYLE.filterId ? null : removeProStyling(style);
+}
+
+export function areStylesEqual(first: StickerStyle, second: StickerStyle): boolean {
+  return (Object.keys(DEFAULT_STYLE) as (keyof StickerStyle)[]).every(
+    (field) => JSON.stringify(first[field]) === JSON.stringify(second[field]),
+  );
 }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './app';
+import { expect, getButton } from './app';
+import { openNewestSticker } from './photos';
+import { dragFingers, getPoint } from './touch';
 
 /** Saves the Editor's new sticker to the camera named `cameraName`, or to the current one. */
 export async function saveSticker(page: Page, cameraName?: string) {
@@ -7,4 +9,29 @@ export async function saveSticker(page: Page, cameraName?: string) {
   const sheet = page.getByRole('dialog', { name: 'Choose a camera' });
   if (cameraName) await sheet.getByRole('radio', { name: cameraName }).click();
   await getButton(sheet, 'Save').click();
+}
+
+/** Goes from the shelf to the Editor of the current camera's newest sticker. */
+export async function editNewestSticker(page: Page) {
+  await openNewestSticker(page);
+  await getButton(page, 'Edit').click();
+  await expect(getButton(page, 'Save sticker')).toBeEnabled();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function chooseOption(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
+}
+
+/** Drags the slider named `name` from its left end to `fraction` of its track. */
+export async function dragSlider(page: Page, name: string, fraction: number) {
+  const slider = page.getByRole('slider', { name });
+  await dragFingers(page, [await getPoint(slider, 0.03)], [await getPoint(slider, fraction)]);
+}
+
+export function listStickers(page: Page) {
+  return page.evaluate(() => [...peelcam.stores.library.getState().library.stickers.values()]);
 }

@@ -7,11 +7,11 @@ import type { FontAsset } from './FontService';
 
 /** The fonts of sticker text, by `StickerStyle.textFont`. */
 export const STICKER_FONTS = {
-  fredoka: { family: 'Fredoka_600SemiBold', assetId: Fredoka_600SemiBold },
-  caveat: { family: 'Caveat_700Bold', assetId: Caveat_700Bold },
-  pacifico: { family: 'Pacifico_400Regular', assetId: Pacifico_400Regular },
-  bangers: { family: 'Bangers_400Regular', assetId: Bangers_400Regular },
-  dmSerif: { family: 'DMSerifDisplay_400Regular', assetId: DMSerifDisplay_400Regular },
+  rounded: { family: 'Fredoka_600SemiBold', assetId: Fredoka_600SemiBold },
+  marker: { family: 'Caveat_700Bold', assetId: Caveat_700Bold },
+  script: { family: 'Pacifico_400Regular', assetId: Pacifico_400Regular },
+  comic: { family: 'Bangers_400Regular', assetId: Bangers_400Regular },
+  serif: { family: 'DMSerifDisplay_400Regular', assetId: DMSerifDisplay_400Regular },
 } satisfies Record<string, FontAsset>;
 
 export type FontId = keyof typeof STICKER_FONTS;
@@ -20,5 +20,5 @@ export const FONT_IDS = Object.keys(STICKER_FONTS) as FontId[];
 
 /** A style that was synced from a newer version can name a font that this one lacks. */
 export function resolveFontId(textFont: string): FontId {
-  return FONT_IDS.find((id) => id === textFont) ?? 'fredoka';
+  return FONT_IDS.find((id) => id === textFont) ?? 'rounded';
 }

@@ -1,67 +1,123 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useServices } from '@/context/services';
 import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
 import type { Sticker, StickerStyle } from '@/domain/records';
-import { removeProStyling } from '@/domain/style';
+import { hasProStyling, removeProStyling } from '@/domain/style';
 import { usePaywall } from '@/features/paywall/usePaywall';
 import { useAction } from '@/hooks/useAction';
 import { useCameraOptions } from '@/hooks/useCameraOptions';
 import { useCurrentCamera } from '@/hooks/useCurrentCamera';
-import { decodeImage } from '@/imaging/images';
-import { renderSticker } from '@/imaging/rendering/renderSticker';
+import { encodeScene } from '@/imaging/rendering/renderSticker';
+import { loadTextFonts } from '@/services/fonts/loadTextFonts';
 import { CameraChoice } from '../components/CameraChoice';
+import type { EditorSource } from '../utils/editorSource';
+import { waitForPaint } from '../utils/waitForPaint';
 
-export function useSaveSticker(draft: Draft) {
+interface SaveRequest {
+  source: EditorSource;
+  style: StickerStyle;
+  cameraId: string;
+}
+
+/** `savedSticker` is the sticker that `draft` edits, if any. */
+export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { documentFiles } = useServices();
+  const { documentFiles, fonts, haptics } = useServices();
   const stores = useStores();
-  const { showSheet } = useOverlays();
+  const { showSheet, confirmAction } = useOverlays();
   const openPaywall = usePaywall();
   const listCameraOptions = useCameraOptions();
   const currentCamera = useCurrentCamera();
+  const [isWriting, setIsWriting] = useState(false);
 
-  async function saveWithinLimits(cameraId: string, style: StickerStyle): Promise<Sticker | null> {
-    const maskBytes = await documentFiles.readBytes(draft.maskPath ?? '');
-    const photo = decodeImage(await documentFiles.readBytes(draft.workingPath));
-    const renderImages = async () => renderSticker(photo, decodeImage(maskBytes), style);
-    const content = { style, maskBytes, renderImages };
-    const result = draft.stickerId
-      ? await stores.library.editSticker(draft.stickerId, content)
-      : await stores.library.addSticker({
-          ...content,
-          id: draft.id,
-          cameraId,
-          sourcePhoto: draft.sourcePhoto,
-          sourceUri: documentFiles.getUri(draft.sourcePath),
-        });
-    if (result.status === 'done') return result.value;
-    const outcome = await openPaywall(result.violation);
-    if (outcome.kind === 'dismissed') return null;
-    return saveWithinLimits(
-      outcome.kind === 'useCamera' ? outcome.cameraId : cameraId,
-      outcome.kind === 'saveWithoutPro' ? removeProStyling(style) : style,
-    );
+  function chooseCamera(): Promise<string | undefined> {
+    return showSheet<string>({ title: t('editor.chooseCamera') }, (close) => (
+      <CameraChoice
+        options={listCameraOptions()}
+        initialCameraId={currentCamera.id}
+        onConfirm={close}
+      />
+    ));
   }
 
-  return useAction(async () => {
-    const cameraId = draft.stickerId
-      ? currentCamera.id
-      : await showSheet<string>({ title: t('editor.chooseCamera') }, (close) => (
-          <CameraChoice
-            options={listCameraOptions()}
-            initialCameraId={currentCamera.id}
-            onConfirm={close}
-          />
-        ));
-    const sticker = cameraId && (await saveWithinLimits(cameraId, draft.style));
-    if (!sticker) return;
-    await stores.draft.discardDraft();
-    if (draft.stickerId) return navigation.goBack();
-    await stores.preferences.updatePreferences({ currentCameraId: sticker.cameraId });
+  async function writeSticker({ source, style, cameraId }: SaveRequest) {
+    const content = {
+      style,
+      maskBytes: source.maskBytes,
+      async renderImages() {
+        setIsWriting(true);
+        const [textFonts] = await Promise.all([loadTextFonts(fonts, style), waitForPaint()]);
+        return encodeScene(source.sceneBuilder.buildScene(style, textFonts));
+      },
+    };
+    if (draft.stickerId) return stores.library.editSticker(draft.stickerId, content);
+    return stores.library.addSticker({
+      ...content,
+      id: draft.id,
+      cameraId,
+      sourcePhoto: draft.sourcePhoto,
+      sourceUri: documentFiles.getUri(draft.sourcePath),
+    });
+  }
+
+  /** Asks only if the saved sticker has Pro styling, which it keeps from before a lapse. */
+  async function confirmStylingRemoval(): Promise<boolean> {
+    if (!savedSticker?.style || !hasProStyling(savedSticker.style)) return true;
+    return confirmAction({
+      title: t('editor.removeStyling.title'),
+      message: t('editor.removeStyling.message'),
+      confirmLabel: t('editor.removeStyling.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  /** Repeats a blocked save with the paywall's outcome. Returns null if the user backs out. */
+  async function saveWithinLimits(request: SaveRequest): Promise<Sticker | null> {
+    const result = await writeSticker(request);
+    if (result.status === 'done') return result.value;
+    const outcome = await openPaywall(result.violation);
+    switch (outcome.kind) {
+      case 'dismissed':
+        return null;
+      case 'upgraded':
+        return saveWithinLimits(request);
+      case 'useCamera':
+        return saveWithinLimits({ ...request, cameraId: outcome.cameraId });
+      case 'saveWithoutPro':
+        if (!(await confirmStylingRemoval())) return null;
+        return saveWithinLimits({ ...request, style: removeProStyling(request.style) });
+    }
+  }
+
+  /** The sticker is saved, so a failure from here on must not be reported as a failed save. */
+  async function leaveEditor(sticker: Sticker): Promise<void> {
+    await stores.draft.discardDraft().catch(console.warn);
+    if (draft.stickerId) {
+      haptics.playHaptic('success');
+      navigation.goBack();
+      return;
+    }
+    stores.preferences.updatePreferences({ currentCameraId: sticker.cameraId }).catch(console.warn);
     navigation.dispatch(StackActions.popTo('Shelf', { landingStickerId: sticker.id }));
+  }
+
+  const [saveSticker] = useAction(async (source: EditorSource, style: StickerStyle) => {
+    Keyboard.dismiss();
+    const cameraId = savedSticker?.cameraId ?? (await chooseCamera());
+    if (!cameraId) return;
+    try {
+      const sticker = await saveWithinLimits({ source, style, cameraId });
+      if (sticker) await leaveEditor(sticker);
+    } finally {
+      setIsWriting(false);
+    }
   });
+
+  return { saveSticker, isWriting };
 }
