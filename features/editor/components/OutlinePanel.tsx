@@ -6,7 +6,16 @@ import { SPACING, type SwatchName } from '@/constants';
 import { MAX_OUTLINE_WIDTH } from '@/domain/records';
 import type { PanelProps } from './PanelProps';
 
-const SWATCH_NAMES: SwatchName[] = ['white', 'charcoal', 'yellow', 'peach', 'red', 'rose', 'blue', 'sage'];
+const SWATCH_NAMES: SwatchName[] = [
+  'white',
+  'charcoal',
+  'yellow',
+  'peach',
+  'red',
+  'rose',
+  'blue',
+  'sage',
+];
 /** Applied with a color while the width is 0, so that the choice is visible. */
 const SUGGESTED_WIDTH = 12;
 

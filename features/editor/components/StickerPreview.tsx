@@ -54,7 +54,11 @@ export function StickerPreview({ sceneBuilder, style, isComparing }: StickerPrev
   return (
     <View onLayout={updateSize} style={styles.preview}>
       {picture ? (
-        <SkiaPictureView testID="sticker-preview" picture={picture} style={StyleSheet.absoluteFill} />
+        <SkiaPictureView
+          testID="sticker-preview"
+          picture={picture}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <ActivityIndicator size="large" color={colors.primary} />
       )}

@@ -1,5 +1,10 @@
 import { FILTER_IDS, FILTER_TIERS } from '@/domain/filterTiers';
-import { MAX_OUTLINE_WIDTH, STICKER_FRAMES, STICKER_MATERIALS, type StickerStyle } from '@/domain/records';
+import {
+  MAX_OUTLINE_WIDTH,
+  STICKER_FRAMES,
+  STICKER_MATERIALS,
+  type StickerStyle,
+} from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 
 export interface StyleChoice<Id extends string> {

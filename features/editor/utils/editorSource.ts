@@ -12,7 +12,9 @@ export async function loadEditorSource(
   { workingPath, maskPath }: Pick<Draft, 'workingPath' | 'maskPath'>,
 ) {
   if (!maskPath) throw new Error('draft.maskPath must be set before the editor opens.');
-  const [photoBytes, maskBytes] = await Promise.all([workingPath, maskPath].map((path) => files.readBytes(path)));
+  const [photoBytes, maskBytes] = await Promise.all(
+    [workingPath, maskPath].map((path) => files.readBytes(path)),
+  );
   const cutout = runWithResources((track) =>
     createCutout(track(decodeImage(photoBytes)), track(decodeImage(maskBytes))),
   );
