@@ -30,12 +30,7 @@ const SAMPLE_CAMERAS: { name: string; stickers: SampleSticker[] }[] = [
   {
     name: 'Pets',
     stickers: [
-      {
-        subject: 'cat',
-        ageDays: 0,
-        style: { ...DIE_CUT_STYLE, text: 'Miso' },
-        collectionName: ANIMALS,
-      },
+      { subject: 'cat', ageDays: 0, style: DIE_CUT_STYLE, collectionName: ANIMALS },
       { subject: 'dog', ageDays: 1, style: DIE_CUT_STYLE, collectionName: ANIMALS },
       { subject: 'parrot', ageDays: 3, collectionName: ANIMALS },
     ],

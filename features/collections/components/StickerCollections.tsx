@@ -37,14 +37,12 @@ export function StickerCollections({ stickerId }: { stickerId: string }) {
           key={id}
           label={name}
           icon="folder"
-          variant="muted"
           onPress={() => navigation.navigate('CollectionDetail', { collectionId: id })}
         />
       ))}
       <Chip
         label={isCollected ? t('collections.edit') : t('collections.addTo')}
         icon={isCollected ? 'edit-2' : 'plus'}
-        variant="muted"
         onPress={() => editCollections()}
       />
     </View>

@@ -109,7 +109,7 @@ export function SheetComposer({ title, stickers }: SheetComposerProps) {
             }
             icon="share"
             isBusy={isSharing}
-            onPress={() => sharePage(page, hasManyPages ? `${pageNumber} ${title}` : title)}
+            onPress={() => sharePage(page, hasManyPages ? `${title} ${pageNumber}` : title)}
           />
         ) : (
           <PageProgress
