@@ -49,7 +49,7 @@ test('a collection is shared as a transparent A4 page', async ({ page }) => {
   await page.getByRole('radio', { name: 'A4' }).click();
 
   const { fileName, png } = await captureSharedFile(page, () =>
-    getButton(page, 'Share sheet').click(),
+    getButton(page, 'Share page').click(),
   );
 
   expect(fileName).toBe('Red dots.png');

@@ -22,13 +22,13 @@ async function openSheet({ hasFiles = true } = {}) {
   }
   await renderScreen(services, 'CollectionDetail', { collectionId: collection.id });
   await pressButton('Share sticker sheet');
-  return services.sharing.sharedFiles;
+  return { sharedFiles: services.sharing.sharedFiles, files: services.documentFiles };
 }
 
 const RENDER_TIMEOUT = { timeout: 30_000 };
 
 it('shares the page on display under its number', async () => {
-  const sharedFiles = await openSheet();
+  const { sharedFiles } = await openSheet();
   await pressButton('Next page');
   await pressButton('Share page 2');
   await waitFor(() => expect(sharedFiles).toHaveLength(1), RENDER_TIMEOUT);
@@ -36,15 +36,19 @@ it('shares the page on display under its number', async () => {
 });
 
 it('shares nothing after Cancel', async () => {
-  const sharedFiles = await openSheet();
+  const { sharedFiles, files } = await openSheet();
+  let finishFirstRead = (_bytes: Uint8Array) => {};
+  const firstRead = new Promise<Uint8Array>((resolve) => (finishFirstRead = resolve));
+  jest.spyOn(files, 'readBytes').mockReturnValueOnce(firstRead);
   await pressButton('Share page 1');
   await pressButton('Cancel');
+  finishFirstRead(new Uint8Array());
   await screen.findByRole('button', { name: 'Share page 1', busy: false }, RENDER_TIMEOUT);
   expect(sharedFiles).toHaveLength(0);
 });
 
 it('reports a page without any image and does not share it', async () => {
-  const sharedFiles = await openSheet({ hasFiles: false });
+  const { sharedFiles } = await openSheet({ hasFiles: false });
   await pressButton('Next page');
   await pressButton('Share page 2');
   await screen.findByText(/1 sticker was left out/, {}, RENDER_TIMEOUT);

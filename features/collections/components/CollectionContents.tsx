@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -25,6 +26,7 @@ export function CollectionContents({
 }: CollectionContentsProps) {
   const { t } = useTranslation();
   const [selection] = useState(() => createSelectionStore());
+  const isSelecting = useStore(selection, (state) => state.isSelecting);
   const stickers = useLibrary((library) => selectCollectionStickers(library, collection.id));
   const hasStickers = stickers.length > 0;
   const openMenu = useCollectionMenu({ collection, hasStickers, onChooseCover });
@@ -53,6 +55,7 @@ export function CollectionContents({
         <CollectionSummary
           collection={collection}
           stickers={stickers}
+          isSelecting={isSelecting}
           onChooseCover={onChooseCover}
         />
       }

@@ -12,16 +12,27 @@ import { CollectionCover } from './CollectionCover';
 interface CollectionSummaryProps {
   collection: Collection;
   stickers: readonly Sticker[];
+  /** Disables the actions, which apply to the whole collection. */
+  isSelecting: boolean;
   onChooseCover(): void;
 }
 
-export function CollectionSummary({ collection, stickers, onChooseCover }: CollectionSummaryProps) {
+export function CollectionSummary({
+  collection,
+  stickers,
+  isSelecting,
+  onChooseCover,
+}: CollectionSummaryProps) {
   const { t } = useTranslation();
   const openStickerSheet = useStickerSheet();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Touchable aria-label={t('collections.cover.choose')} onPress={onChooseCover}>
+        <Touchable
+          aria-label={t('collections.cover.choose')}
+          disabled={isSelecting}
+          onPress={onChooseCover}
+        >
           <CollectionCover collection={collection} style={styles.cover} />
         </Touchable>
         <View style={styles.texts}>
@@ -34,6 +45,7 @@ export function CollectionSummary({ collection, stickers, onChooseCover }: Colle
       <Button
         label={t('collections.sheet.open')}
         icon="printer"
+        disabled={isSelecting}
         onPress={() => openStickerSheet(collection.name, stickers)}
       />
     </Card>
