@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import type { Point } from '@/domain/geometry';
 
-export const DISC_COLOR = [230, 40, 40];
+const DISC_COLOR = [230, 40, 40];
 const BACKGROUND_COLOR = [60, 120, 200];
 /** Pixels outside the mask are drawn at about a third of their brightness. */
 const MIN_UNDIMMED_BRIGHTNESS = 150;

@@ -15,8 +15,8 @@ import { useLiftAnimation } from '../hooks/useLiftAnimation';
 import type { SubjectSelection } from '../hooks/useSubjectSelection';
 import { useViewport } from '../hooks/useViewport';
 import { CutoutScene } from '../scene/CutoutScene';
-import type { CutoutSession } from '../session/cutoutSession';
 import { HoldRing } from '../scene/HoldRing';
+import type { CutoutSession } from '../session/cutoutSession';
 import { SearchPulse } from './SearchPulse';
 
 interface CutoutStageProps {
@@ -57,7 +57,7 @@ export function CutoutStage({
 
   return (
     <>
-      {isPreviewing && <Checkerboard style={[StyleSheet.absoluteFill, styles.checkerboard]} />}
+      {isPreviewing && <Checkerboard style={StyleSheet.absoluteFill} />}
       <GestureDetector
         gesture={Gesture.Simultaneous(zooming.gesture, brushing.gesture, holding.gesture)}
       >
@@ -99,7 +99,6 @@ export function CutoutStage({
 }
 
 const styles = StyleSheet.create({
-  checkerboard: { borderRadius: 0 },
   canvas: { flex: 1, pointerEvents: 'none' },
-  zoomButton: { position: 'absolute', top: SPACING.sm, right: SPACING.md },
+  zoomButton: { position: 'absolute', bottom: SPACING.sm, right: SPACING.md },
 });

@@ -6,7 +6,7 @@ import { BottomPanel } from '@/components/BottomPanel';
 import { Button } from '@/components/Button';
 import { HistoryButtons } from '@/components/HistoryButtons';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants';
 import { useOverlays } from '@/context/overlays/OverlayProvider';
 import type { Draft } from '@/domain/draft';
 import type { Size } from '@/domain/geometry';
@@ -128,7 +128,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden', marginBottom: SPACING.sm, borderRadius: RADIUS.xl },
   panel: { gap: SPACING.sm, paddingTop: SPACING.sm },
   // The same height for every tool, so that the photo does not move when the tool changes.
   options: { minHeight: 2 * MIN_TOUCH_SIZE + SPACING.md, justifyContent: 'center' },

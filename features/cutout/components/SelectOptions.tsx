@@ -19,7 +19,8 @@ interface SelectOptionsProps {
 
 function getHintName(subjects: SubjectLayer[], isNewSticker: boolean) {
   if (subjects.length === 0) return 'hold';
-  if (subjects.length > 1 || subjects[0].id !== INITIAL_SUBJECT_ID) return 'lifted';
+  if (subjects.length > 1) return 'several';
+  if (subjects[0].id !== INITIAL_SUBJECT_ID) return 'lifted';
   return isNewSticker ? 'transparent' : 'saved';
 }
 
@@ -69,7 +70,7 @@ export function SelectOptions({
 }
 
 const styles = StyleSheet.create({
-  hint: { marginVertical: SPACING.xs },
+  hint: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
   scroller: { flexGrow: 0 },
   chips: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
 });

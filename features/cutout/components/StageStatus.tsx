@@ -8,7 +8,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants';
 import { createThemedStyles, useTheme } from '@/context/theme';
 import type { ToolId } from '../config/tools';
 import type { CutoutSession, CutoutState } from '../session/cutoutSession';
-import { listSubjects, listStrokes } from '../session/layers';
+import { listStrokes, listSubjects } from '../session/layers';
 
 interface StageStatusProps {
   session: CutoutSession;
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: SPACING.md,
+    top: SPACING.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -37,10 +37,11 @@ export function useBrushGesture({ brush, viewport, photoSize, onStroke }: BrushG
   const gesture = useMemo(() => {
     function endStroke(shouldCommit: boolean) {
       'worklet';
-      if (!brush || !finger.get()) return;
+      if (!finger.get()) return;
       finger.set(null);
-      const radius = brush.size / 2 / viewport.get().scale;
-      if (shouldCommit && points.get().some((point) => isInsidePhoto(point, photoSize, radius))) {
+      const radius = (brush?.size ?? 0) / 2 / viewport.get().scale;
+      const isOnPhoto = points.get().some((point) => isInsidePhoto(point, photoSize, radius));
+      if (brush && shouldCommit && isOnPhoto) {
         scheduleOnRN(onStroke, { mode: brush.mode, points: points.get(), radius });
       } else {
         points.set([]);

@@ -5,12 +5,11 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/useAction';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
 import type { CutoutSession, CutoutState } from '../session/cutoutSession';
 import { listChangedLayers } from '../session/layers';
@@ -23,9 +22,8 @@ function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
 
 /** Handles both ways out of the screen, and returns the action of "Next". */
 export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmAction } = useOverlays();
+  const confirmDiscard = useDiscardConfirmation();
   const { updateDraft } = useStores().draft;
   const isNewSticker = draft.stickerId === null;
   const hasEdits = useStore(session.store, hasUnappliedEdits);
@@ -41,14 +39,7 @@ export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
 
   const [returnToEditor] = useAction(async (action: NavigationAction) => {
     if (hasUnappliedEdits(session.store.getState())) {
-      const canDiscard = await confirmAction({
-        title: t('common.discardDraft.title'),
-        message: t('common.discardDraft.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.discardDraft.keepEditing'),
-        isDestructive: true,
-      });
-      if (!canDiscard) return;
+      if (!(await confirmDiscard())) return;
       await session.revertEdits().catch(console.warn);
     }
     updateDraft({ step: 'editor' }).catch(console.warn);

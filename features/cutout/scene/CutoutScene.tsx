@@ -9,12 +9,14 @@ import type { LiftAnimation } from '../hooks/useLiftAnimation';
 import type { CutoutSession, CutoutState } from '../session/cutoutSession';
 import { runAfterDraw } from '../utils/runAfterDraw';
 import type { Viewport } from '../utils/viewport';
+import { LiftGlow, LiftSheen } from './LiftEffects';
 import { Magnifier } from './Magnifier';
 import { StrokePaths } from './StrokePaths';
-import { BlurredCoverage, ContourHighlight } from './SubjectGlow';
+import { SubjectGlow } from './SubjectGlow';
 
 const LIFT_GROWTH = 0.05;
-const DIMMED_OPACITY = 0.3;
+/** Brushing needs to see more of what is outside the mask. */
+const DIMMED_OPACITY = { select: 0.28, brush: 0.36 };
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 
 interface CutoutSceneProps {
@@ -36,17 +38,19 @@ export function CutoutScene({
   viewport,
   brush,
   liveStroke,
-  lift: { elevation, highlightProgress },
+  lift,
   isPreviewing,
 }: CutoutSceneProps) {
   const photoRect = { x: 0, y: 0, ...session.photoSize };
   const { x, y, width, height } = maskBounds ?? photoRect;
   const center = { x: x + width / 2, y: y + height / 2 };
   const isDimmed = maskBounds !== null || brush !== null;
-  const hasGlow = maskBounds !== null && !brush && !isPreviewing;
+  const isLifted = maskBounds !== null && !brush && !isPreviewing;
+  const photoOpacity = isDimmed ? DIMMED_OPACITY[brush ? 'brush' : 'select'] : 1;
+  const { elevation } = lift;
 
   const backgroundOpacity = useDerivedValue(() =>
-    withTiming(isPreviewing ? 0 : isDimmed ? DIMMED_OPACITY : 1, { duration: 400 }),
+    withTiming(isPreviewing ? 0 : photoOpacity, { duration: 400 }),
   );
   const photoTransform = useDerivedValue(() => [
     { translateX: viewport.get().x },
@@ -84,24 +88,20 @@ export function CutoutScene({
         opacity={backgroundOpacity}
       />
       <Group transform={liftTransform} origin={center}>
-        {hasGlow && (
-          <>
-            <BlurredCoverage viewport={viewport} blurRadius={10} gain={0.7}>
-              {coverage}
-            </BlurredCoverage>
-            <ContourHighlight viewport={viewport} center={center} progress={highlightProgress}>
-              {coverage}
-            </ContourHighlight>
-          </>
+        {isLifted && (
+          <LiftGlow lift={lift} viewport={viewport} center={center}>
+            {coverage}
+          </LiftGlow>
         )}
         {isDimmed && !isPreviewing && (
-          <BlurredCoverage viewport={viewport} blurRadius={brush ? 0.8 : 1.2} gain={brush ? 2 : 4}>
+          <SubjectGlow variant={brush ? 'hairline' : 'rim'} viewport={viewport}>
             {coverage}
-          </BlurredCoverage>
+          </SubjectGlow>
         )}
         <Group layer={<Paint />}>
           {coverage}
           <Image image={session.photo} rect={photoRect} sampling={SAMPLING} blendMode="srcIn" />
+          {isLifted && <LiftSheen lift={lift} bounds={maskBounds} />}
         </Group>
       </Group>
     </Group>

@@ -6,9 +6,10 @@ import type { Hold } from '../hooks/useHoldGesture';
 /** Large enough to show around a thumb. */
 export const HOLD_RING_RADIUS = 44;
 const RING_WIDTH = 5;
-// Two half circles, clockwise from the top.
 const HALF_CIRCLE = `A${HOLD_RING_RADIUS} ${HOLD_RING_RADIUS} 0 0 1`;
-const RING_PATH = `M0 ${-HOLD_RING_RADIUS}${HALF_CIRCLE} 0 ${HOLD_RING_RADIUS}${HALF_CIRCLE} 0 ${-HOLD_RING_RADIUS}`;
+const [TOP, BOTTOM] = [`0 ${-HOLD_RING_RADIUS}`, `0 ${HOLD_RING_RADIUS}`];
+/** Clockwise from the top. */
+const RING_PATH = `M${TOP} ${HALF_CIRCLE} ${BOTTOM} ${HALF_CIRCLE} ${TOP}`;
 
 /** The ring that fills under the finger during a hold. */
 export function HoldRing({ hold: { position, progress, isPressed } }: { hold: Hold }) {

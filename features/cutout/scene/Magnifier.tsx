@@ -2,12 +2,12 @@ import { Circle, Fill, Group } from '@shopify/react-native-skia';
 import type { PropsWithChildren } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { DARK_COLORS, SWATCH_COLORS } from '@/constants';
-import type { Point, Size } from '@/domain/geometry';
+import { clampNumber, type Point, type Size } from '@/domain/geometry';
 import { getMagnifierCenter, MAGNIFIER_RADIUS } from '../utils/magnifierLayout';
 
-const MAX_MAGNIFICATION = 2;
-/** The largest share of the lens that the brush may fill. */
-const MAX_BRUSH_SHARE = 0.8;
+const MAGNIFICATION = { min: 1.25, max: 2.5 };
+/** The share of the lens that the brush fills, which leaves the edge around it visible. */
+const BRUSH_SHARE = 0.5;
 const OFF_STAGE: Point = { x: -1000, y: -1000 };
 const LENS_SIDE = 2 * MAGNIFIER_RADIUS;
 const LENS_CLIP = {
@@ -34,7 +34,11 @@ interface MagnifierProps extends PropsWithChildren {
 
 /** Outlines the brush, and shows what the finger hides. Without a finger it is off the stage. */
 export function Magnifier({ finger, brushSize, stageSize, children }: MagnifierProps) {
-  const magnification = Math.min(MAX_MAGNIFICATION, (MAX_BRUSH_SHARE * LENS_SIDE) / brushSize);
+  const magnification = clampNumber(
+    (BRUSH_SHARE * LENS_SIDE) / brushSize,
+    MAGNIFICATION.min,
+    MAGNIFICATION.max,
+  );
   const brushTransform = useDerivedValue(() => {
     const { x, y } = finger.get() ?? OFF_STAGE;
     return [{ translateX: x }, { translateY: y }];

@@ -65,7 +65,6 @@ export function composeMask(
 ): SkImage {
   const changedLayers = listChangedLayers(previous?.layers ?? [], layers);
   return renderImage(size, (canvas) => {
-    canvas.clear(Skia.Color('transparent'));
     if (previous) canvas.drawImage(previous.image, 0, 0);
     if (changedLayers.length === 0) return;
     const changedBounds = getRectBounds(changedLayers.map(({ bounds }) => bounds));

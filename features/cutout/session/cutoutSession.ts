@@ -183,8 +183,8 @@ export function createCutoutSession({
         await onWritten(maskPath);
       }),
 
-    renderThumbnailUri: ({ imagePath, bounds }: SubjectLayer): string =>
-      renderThumbnailUri(photo, storage.getImage(imagePath), bounds),
+    renderThumbnailUri: ({ imagePath }: SubjectLayer): string =>
+      renderThumbnailUri(photo, storage.getImage(imagePath)),
 
     /** The canvas calls this once it draws `mask`, and therefore none of the older ones. */
     disposeOlderMasks(mask: SkImage): void {

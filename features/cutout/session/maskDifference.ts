@@ -1,9 +1,9 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 import { clampNumber, type Rect, type Size } from '@/domain/geometry';
-import { encodePng, getImageSize } from '@/imaging/images';
+import { encodePng } from '@/imaging/images';
+import { ALPHA_OFFSET, BYTES_PER_PIXEL, readPixels } from '@/imaging/pixels';
 import type { BrushStroke } from '@/imaging/segmentation';
 import { getPointBounds } from './layers';
-import { readMaskPixels } from './maskQueries';
 
 export interface MaskDifference {
   bounds: Rect;
@@ -21,7 +21,7 @@ function findChangedBounds(before: Uint8Array, after: Uint8Array, size: Size, st
   let [right, bottom] = [left + strokeBounds.width, top + strokeBounds.height];
   for (let y = 0; y < size.height; y += SAMPLE_STEP) {
     for (let x = 0; x < size.width; x += SAMPLE_STEP) {
-      const alphaIndex = 4 * (y * size.width + x) + 3;
+      const alphaIndex = BYTES_PER_PIXEL * (y * size.width + x) + ALPHA_OFFSET;
       if (before[alphaIndex] === after[alphaIndex]) continue;
       if (x < left) left = x;
       if (x > right) right = x;
@@ -45,17 +45,16 @@ export function encodeMaskDifference(
   afterMask: SkImage,
   stroke: BrushStroke,
 ): MaskDifference {
-  const size = getImageSize(beforeMask);
-  const before = readMaskPixels(beforeMask, { x: 0, y: 0, ...size });
-  const after = readMaskPixels(afterMask, { x: 0, y: 0, ...size });
+  const { bytes: before, ...size } = readPixels(beforeMask);
+  const { bytes: after } = readPixels(afterMask);
   const bounds = findChangedBounds(before, after, size, stroke);
 
   const { width, height } = bounds;
   const targetAlpha = stroke.mode === 'keep' ? 255 : 0;
   const coverage = new Uint8ClampedArray(width * height);
   for (let y = 0; y < height; y++) {
-    let alphaIndex = 4 * ((bounds.y + y) * size.width + bounds.x) + 3;
-    for (let x = 0; x < width; x++, alphaIndex += 4) {
+    let alphaIndex = BYTES_PER_PIXEL * ((bounds.y + y) * size.width + bounds.x) + ALPHA_OFFSET;
+    for (let x = 0; x < width; x++, alphaIndex += BYTES_PER_PIXEL) {
       const alpha = before[alphaIndex];
       if (alpha === targetAlpha) continue;
       coverage[y * width + x] = (255 * (after[alphaIndex] - alpha)) / (targetAlpha - alpha);

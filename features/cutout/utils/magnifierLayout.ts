@@ -1,7 +1,7 @@
 import { clampNumber, type Point, type Size } from '@/domain/geometry';
 
-export const MAGNIFIER_RADIUS = 56;
-const FINGER_DISTANCE = 116;
+export const MAGNIFIER_RADIUS = 62;
+const FINGER_DISTANCE = 120;
 const STAGE_MARGIN = MAGNIFIER_RADIUS + 8;
 
 /** Returns a center above `finger`. Near the top it swings to the side that has more room. */

@@ -1,0 +1,37 @@
+import { expect, getButton, getText, openApp, test } from './support/app';
+import { getPhotoPoint, holdSubject } from './support/cutout';
+import { choosePhotoFile, importSamplePhoto } from './support/photos';
+import { createDiscPhoto, readBrightness } from './support/stagePixels';
+import { holdFinger } from './support/touch';
+
+// The lift is decoration here, and software rendering makes each of its frames slow.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('holding a pet shows its mask without a network', async ({ page, context }) => {
+  await openApp(page);
+  await importSamplePhoto(page, 'dog');
+  const pet = await getPhotoPoint(page, 0.4, 0.5);
+  const background = await getPhotoPoint(page, 0.93, 0.1);
+  await expect.poll(() => readBrightness(page, pet)).toBeGreaterThan(100);
+  const petBrightness = await readBrightness(page, pet);
+  const backgroundBrightness = await readBrightness(page, background);
+  await context.setOffline(true);
+
+  await holdSubject(page, pet);
+
+  await expect
+    .poll(() => readBrightness(page, background))
+    .toBeLessThan(0.8 * backgroundBrightness);
+  await expect.poll(() => readBrightness(page, pet)).toBeCloseTo(petBrightness, -1);
+  await expect(getButton(page, 'Next')).toBeEnabled();
+});
+
+test('holding a plain background says that no subject was found', async ({ page }) => {
+  await openApp(page);
+  await choosePhotoFile(page, 'disc.png', createDiscPhoto([{ x: 0.7, y: 0.6 }]));
+
+  await holdFinger(page, await getPhotoPoint(page, 0.2, 0.2));
+
+  await expect(getText(page, 'No subject found here — try another spot.')).toBeVisible();
+  await expect(getButton(page, 'Next')).toBeDisabled();
+});
