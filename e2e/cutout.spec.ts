@@ -10,7 +10,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test('holding a pet shows its mask without a network', async ({ page, context }) => {
   await openApp(page);
   await importSamplePhoto(page, 'dog');
-  const pet = await getPhotoPoint(page, 0.4, 0.5);
+  const pet = await getPhotoPoint(page, 0.6, 0.52);
   const background = await getPhotoPoint(page, 0.93, 0.1);
   await expect.poll(() => readBrightness(page, pet)).toBeGreaterThan(100);
   const petBrightness = await readBrightness(page, pet);

@@ -81,7 +81,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
           />
         }
       />
-      <View style={styles.stage} onLayout={updateStageSize}>
+      <View testID="cutout-stage" style={styles.stage} onLayout={updateStageSize}>
         {stageSize && (
           <CutoutStage
             session={session}

@@ -27,54 +27,63 @@ export interface LiveStroke {
   points: SharedValue<Point[]>;
 }
 
+interface StrokeProgress extends LiveStroke {
+  startTime: SharedValue<number>;
+  /** In screen points. */
+  strokeLength: SharedValue<number>;
+}
+
+function createBrushGesture(
+  { brush, viewport, photoSize, onStroke }: BrushGestureOptions,
+  { finger, points, startTime, strokeLength }: StrokeProgress,
+) {
+  function endStroke(shouldCommit: boolean) {
+    'worklet';
+    if (!finger.get()) return;
+    finger.set(null);
+    const radius = (brush?.size ?? 0) / 2 / viewport.get().scale;
+    const isOnPhoto = points.get().some((point) => isInsidePhoto(point, photoSize, radius));
+    if (brush && shouldCommit && isOnPhoto) {
+      scheduleOnRN(onStroke, { mode: brush.mode, points: points.get(), radius });
+    } else {
+      points.set([]);
+    }
+  }
+
+  return Gesture.Pan()
+    .withTestId('brush')
+    .enabled(brush !== null)
+    .minDistance(0)
+    .onTouchesDown(({ numberOfTouches, changedTouches: [{ x, y }] }) => {
+      if (numberOfTouches > 1) {
+        const isLate = Date.now() - startTime.get() > PINCH_LIMITS.delayMs;
+        endStroke(isLate && strokeLength.get() > PINCH_LIMITS.strokeLength);
+        return;
+      }
+      startTime.set(Date.now());
+      strokeLength.set(0);
+      finger.set({ x, y });
+      points.set([toPhotoPoint(viewport.get(), { x, y })]);
+    })
+    .onTouchesMove(({ changedTouches: [{ x, y }] }) => {
+      const lastPosition = finger.get();
+      if (!lastPosition) return;
+      const distance = Math.hypot(x - lastPosition.x, y - lastPosition.y);
+      if (distance < MIN_POINT_DISTANCE) return;
+      strokeLength.set(strokeLength.get() + distance);
+      finger.set({ x, y });
+      points.set([...points.get(), toPhotoPoint(viewport.get(), { x, y })]);
+    })
+    .onFinalize(({ state }) => endStroke(state !== State.CANCELLED));
+}
+
 /** Collects a stroke on the UI thread, and calls `onStroke` once when it ends. */
-export function useBrushGesture({ brush, viewport, photoSize, onStroke }: BrushGestureOptions) {
+export function useBrushGesture(options: BrushGestureOptions) {
   const finger = useSharedValue<Point | null>(null);
   const points = useSharedValue<Point[]>([]);
   const startTime = useSharedValue(0);
   const strokeLength = useSharedValue(0);
-
-  const gesture = useMemo(() => {
-    function endStroke(shouldCommit: boolean) {
-      'worklet';
-      if (!finger.get()) return;
-      finger.set(null);
-      const radius = (brush?.size ?? 0) / 2 / viewport.get().scale;
-      const isOnPhoto = points.get().some((point) => isInsidePhoto(point, photoSize, radius));
-      if (brush && shouldCommit && isOnPhoto) {
-        scheduleOnRN(onStroke, { mode: brush.mode, points: points.get(), radius });
-      } else {
-        points.set([]);
-      }
-    }
-
-    return Gesture.Pan()
-      .withTestId('brush')
-      .enabled(brush !== null)
-      .minDistance(0)
-      .onTouchesDown(({ numberOfTouches, changedTouches: [{ x, y }] }) => {
-        if (numberOfTouches > 1) {
-          const isLate = Date.now() - startTime.get() > PINCH_LIMITS.delayMs;
-          endStroke(isLate && strokeLength.get() > PINCH_LIMITS.strokeLength);
-          return;
-        }
-        startTime.set(Date.now());
-        strokeLength.set(0);
-        finger.set({ x, y });
-        points.set([toPhotoPoint(viewport.get(), { x, y })]);
-      })
-      .onTouchesMove(({ changedTouches: [{ x, y }] }) => {
-        const lastPosition = finger.get();
-        if (!lastPosition) return;
-        const distance = Math.hypot(x - lastPosition.x, y - lastPosition.y);
-        if (distance < MIN_POINT_DISTANCE) return;
-        strokeLength.set(strokeLength.get() + distance);
-        finger.set({ x, y });
-        points.set([...points.get(), toPhotoPoint(viewport.get(), { x, y })]);
-      })
-      .onFinalize(({ state }) => endStroke(state !== State.CANCELLED));
-  }, [brush, finger, onStroke, photoSize, points, startTime, strokeLength, viewport]);
-
   const liveStroke: LiveStroke = useMemo(() => ({ finger, points }), [finger, points]);
+  const gesture = createBrushGesture(options, { finger, points, startTime, strokeLength });
   return { gesture, liveStroke };
 }

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Size } from '@/domain/geometry';
+import type { Point, Size } from '@/domain/geometry';
 import { fitViewport, panViewport, zoomViewport } from '../utils/viewport';
 
 const BUTTON_ZOOM = 3;
@@ -12,6 +12,7 @@ const ZOOMED_THRESHOLD = 1.02;
 export function useViewport(photoSize: Size, stageSize: Size, panFingerCount: number) {
   const fitted = useMemo(() => fitViewport(photoSize, stageSize), [photoSize, stageSize]);
   const viewport = useSharedValue(fitted);
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
 
   useEffect(() => viewport.set(fitted), [fitted, viewport]);
@@ -24,12 +25,16 @@ export function useViewport(photoSize: Size, stageSize: Size, panFingerCount: nu
   );
 
   const gesture = useMemo(() => {
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
-      // When one finger lifts, the focal point jumps to the other one.
-      if (numberOfPointers < 2) return;
-      const focus = { x: focalX, y: focalY };
-      viewport.set(zoomViewport(viewport.get(), scaleChange, focus, fitted, photoSize));
-    });
+    const pinch = Gesture.Pinch()
+      .withTestId('pinch')
+      // The event's own focal point has no common origin across platforms, and it jumps when a
+      // finger lifts.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (second) focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
+        viewport.set(zoomViewport(viewport.get(), scaleChange, focus.get(), fitted, photoSize));
+      });
     const pan = Gesture.Pan()
       .minPointers(panFingerCount)
       .averageTouches(true)
@@ -37,7 +42,7 @@ export function useViewport(photoSize: Size, stageSize: Size, panFingerCount: nu
         viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }, fitted, photoSize));
       });
     return Gesture.Simultaneous(pinch, pan);
-  }, [fitted, panFingerCount, photoSize, viewport]);
+  }, [fitted, focus, panFingerCount, photoSize, viewport]);
 
   function toggleZoom() {
     const center = { x: stageSize.width / 2, y: stageSize.height / 2 };
