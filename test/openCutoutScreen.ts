@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Draft } from '@/domain/draft';
 import { decodeImage } from '@/imaging/images';
 import { importTestPhoto } from './cutoutFixtures';
@@ -7,8 +7,10 @@ import { loadTestApp, renderScreen } from './renderScreen';
 
 export const getButton = (name: string) => screen.getByRole('button', { name });
 
-export const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
 
 /** Shows Cutout above the shelf with a draft of `photoBytes`. */
 export async function openCutoutScreen(
