@@ -42,8 +42,10 @@ export interface CutoutState {
   pendingStrokes: readonly PendingStroke[];
 }
 
+export type SessionServices = Pick<AppServices, 'segmentation' | 'documentFiles' | 'cacheFiles'>;
+
 interface SessionOptions {
-  services: Pick<AppServices, 'segmentation' | 'documentFiles' | 'cacheFiles'>;
+  services: SessionServices;
   storage: HistoryStorage;
   photo: SkImage;
   photoUri: string;

@@ -19,7 +19,7 @@ const createStroke = (mode) => ({ mode, points: [{ x: 80, y: 50 }], radius: 5 })
 test.each([
   ['keep', smallMask, largeMask],
   ['erase', largeMask, smallMask],
-])('the difference of a %s stroke reproduces the snapped mask', (mode, before, after) => {
+])('in %s mode the difference reproduces the snapped mask', (mode, before, after) => {
   const stroke = createStroke(mode);
   const { bounds, pngBytes } = encodeMaskDifference(before, after, stroke);
   const images = { before, difference: decodeImage(pngBytes) };

@@ -1,8 +1,7 @@
 import type { Draft } from '@/domain/draft';
 import { createHistory } from '@/domain/history';
 import { decodeImage } from '@/imaging/images';
-import type { AppServices } from '@/services/AppServices';
-import { createCutoutSession, type CutoutSession } from './cutoutSession';
+import { createCutoutSession, type CutoutSession, type SessionServices } from './cutoutSession';
 import type { CutoutHistory } from './historyFormat';
 import { createHistoryStorage, type HistoryStorage } from './historyStorage';
 import type { LayerList } from './layers';
@@ -10,7 +9,12 @@ import type { LayerList } from './layers';
 /** The layer ID of `Draft.initialMaskPath`. */
 export const INITIAL_SUBJECT_ID = 'initial';
 
-async function createInitialHistory(draft: Draft, storage: HistoryStorage): Promise<CutoutHistory> {
+type CutoutSource = Pick<Draft, 'id' | 'workingPath' | 'workingSize' | 'initialMaskPath'>;
+
+async function createInitialHistory(
+  draft: CutoutSource,
+  storage: HistoryStorage,
+): Promise<CutoutHistory> {
   const imagePath = draft.initialMaskPath;
   if (imagePath) await storage.loadImage(imagePath);
   const bounds = { x: 0, y: 0, ...draft.workingSize };
@@ -22,8 +26,8 @@ async function createInitialHistory(draft: Draft, storage: HistoryStorage): Prom
 
 /** Continues the draft's stored history, or starts one. The caller disposes the session. */
 export async function openCutoutSession(
-  services: AppServices,
-  draft: Draft,
+  services: SessionServices,
+  draft: CutoutSource,
 ): Promise<CutoutSession> {
   const storage = createHistoryStorage(services.documentFiles, draft.id);
   try {
