@@ -43,13 +43,14 @@ export function createDevSyncPlatform({ documentFiles }: StorageServices, cloudF
 
     cloudStore: interceptCloudStore(async (method, sendCall) => {
       const { fault, latencyMs, retryAfterMs } = simulation.getState();
+      const accountStore = getAccountStore();
       if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
       if (fault === 'storeDeleted' && method === 'createStore') {
         simulation.setState({ fault: 'none' });
       } else if (fault !== 'none' && isFaultyCall(fault, method)) {
         throw new CloudError(fault, `Simulated ${fault} in ${method}.`, retryAfterMs);
       }
-      return sendCall(getAccountStore());
+      return sendCall(accountStore);
     }),
 
     subscribeToConnectivity(listener) {
