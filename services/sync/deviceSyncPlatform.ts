@@ -1,16 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import { getCloudKitModule, getDriveAuthorizationModule } from '@/modules/cloud-storage';
 import type { StorageServices } from '../AppServices';
+import { subscribeToConnectivity } from '../network/deviceNetwork';
 import { createCloudKitStore } from './cloud/cloudKitStore';
 import { createDriveStore } from './cloud/driveStore';
 import type { SyncPlatform } from './SyncPlatform';
-
-function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
-  // By default, NetInfo polls a Google server to test reachability.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-}
 
 export function createDeviceSyncPlatform({ documentFiles }: StorageServices): SyncPlatform {
   if (Platform.OS === 'ios') {

@@ -22,9 +22,12 @@ export function SyncStatusPanel({ status, state, provider }: SyncStatusPanelProp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const runAction = useStatusAction();
-  const { icon, tone, action } = STATUS_APPEARANCES[status];
+  const { icon, tone, action: defaultAction } = STATUS_APPEARANCES[status];
+  // Android signs in from within the app. iOS does so only in the system's settings.
+  const action = status === 'noAccount' && provider === 'googleDrive' ? 'connect' : defaultAction;
   const providerName = t(`sync.provider.${provider}`);
   const isSyncing = status === 'syncing';
+  const progress = isSyncing ? state.progress : null;
 
   return (
     <View style={[styles.panel, { backgroundColor: colors[STATUS_TONES[tone].fill] }]}>
@@ -48,11 +51,12 @@ export function SyncStatusPanel({ status, state, provider }: SyncStatusPanelProp
           )}
         </View>
       </View>
-      {isSyncing && state.progress && <SyncProgressBar {...state.progress} />}
-      {action && (
+      {progress && <SyncProgressBar {...progress} />}
+      {action && !progress && (
         <Button
           label={t(`sync.action.${action}`)}
           variant={action === 'getPro' ? 'pro' : 'surface'}
+          disabled={isSyncing}
           onPress={() => runAction(action)}
           style={styles.button}
         />

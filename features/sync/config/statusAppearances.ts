@@ -21,10 +21,10 @@ export const STATUS_TONES = {
 } satisfies Record<string, { fill: keyof ThemeColors; icon: keyof ThemeColors }>;
 
 export const STATUS_APPEARANCES: Record<PanelStatus, StatusAppearance> = {
-  syncing: { icon: 'refresh-cw', tone: 'normal' },
+  syncing: { icon: 'refresh-cw', tone: 'normal', action: 'syncNow' },
   upToDate: { icon: 'check-circle', tone: 'normal', action: 'syncNow' },
   offline: { icon: 'wifi-off', tone: 'paused' },
-  noAccount: { icon: 'user-x', tone: 'paused', action: 'connect' },
+  noAccount: { icon: 'user-x', tone: 'paused', action: 'retry' },
   accountChanged: { icon: 'users', tone: 'paused', action: 'useAccount' },
   updateRequired: { icon: 'arrow-up-circle', tone: 'paused' },
   storeDeleted: { icon: 'cloud-off', tone: 'paused' },

@@ -35,8 +35,8 @@ export async function deleteUnusedFiles(context: SyncContext): Promise<void> {
 }
 
 /**
- * Replaces many batches with one. A batch larger than all smaller ones together is left alone, so
- * a few edits never rewrite the whole library. So is a batch with content that was not understood.
+ * Replaces many batches with one. A batch that would make up over a third of the result is left
+ * out, so a few edits never rewrite the whole library. So is one that was not fully understood.
  */
 export async function compactBatches(context: SyncContext): Promise<void> {
   const { mirror } = context;
@@ -46,9 +46,9 @@ export async function compactBatches(context: SyncContext): Promise<void> {
     .sort((a, b) => b.recordCount - a.recordCount);
   if (batches.length <= MAX_BATCH_COUNT) return;
 
-  let smallerRecordCount = batches.reduce((sum, batch) => sum + batch.recordCount, 0);
-  while (batches.length > 0 && batches[0].recordCount * 2 > smallerRecordCount) {
-    smallerRecordCount -= batches[0].recordCount;
+  let totalRecordCount = batches.reduce((sum, batch) => sum + batch.recordCount, 0);
+  while (batches.length > 0 && batches[0].recordCount > totalRecordCount / 3) {
+    totalRecordCount -= batches[0].recordCount;
     batches.shift();
   }
   await uploadBatch(context, listRecords(mergeRecords(batches.map(({ records }) => records))));
