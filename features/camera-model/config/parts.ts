@@ -64,7 +64,7 @@ function createKnurl(
   };
 }
 
-/** A raised frame around a recessed pane. */
+/** A raised frame around a slightly convex pane. */
 function createWindow(
   frame: PaintName,
   pane: PaintName,
@@ -79,7 +79,14 @@ function createWindow(
     [innerRadius, height],
     [innerRadius, 0],
   ];
-  return [{ ...mount, paint: frame, profile }, createCap(pane, mount, innerRadius, height - 0.02)];
+  const paneProfile: ProfilePoint[] = [
+    [innerRadius, height - 0.024],
+    [0, height - 0.008],
+  ];
+  return [
+    { ...mount, paint: frame, profile },
+    { ...mount, paint: pane, profile: paneProfile },
+  ];
 }
 
 function createShell(): Part[] {
@@ -163,7 +170,7 @@ function createFrontWindows(): Part[] {
   });
   const flashX = -0.92;
   const flashRibs = Array.from({ length: 9 }, (_, index) =>
-    createCap('flash', createMount(flashX + (index - 4) * 0.056, [0, 0.075]), 0.028, 0.036, 0.018),
+    createCap('flash', createMount(flashX + (index - 4) * 0.056, [0, 0.075]), 0.028, 0.046, 0.018),
   );
   return [
     ...createWindow('trim', 'flash', createMount(flashX, [0.22, 0.07]), 0.08, 0.04),
@@ -234,7 +241,7 @@ function createBack(): Part[] {
     ...createWindow('trim', 'glass', createMount(1.02, [0.1, 0.045]), 0.08, 0.085),
     ...createWindow('trim', 'black', createMount(-0.95), 0.1, 0.04),
     createCap('accent', createMount(-0.95), 0.06, 0.06, 0.025),
-    ...createWindow('trim', 'black', createMount(-1.18), 0.08, 0.04),
+    createCap('trim', createMount(-1.17), 0.065, 0.05, 0.025),
   ];
 }
 

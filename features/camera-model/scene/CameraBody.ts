@@ -1,8 +1,7 @@
 import { Group, PlaneGeometry, ShaderMaterial, type Raycaster } from 'three';
-import type { CameraAppearance } from '@/domain/cameras';
 import { memoizeByIdentity } from '@/domain/selectors';
 import { TOP_Y } from '../config/dimensions';
-import { getPaints, type PaintName } from '../config/paints';
+import type { Paint, PaintName } from '../config/paints';
 import { HARDWARE_PARTS, SHELL_PARTS, type Part } from '../config/parts';
 import { parseHexColor } from '../utils/colors';
 import { createMesh, OVERLAY_PARAMETERS, RENDER_ORDER, type ShaderMesh } from './layers';
@@ -45,8 +44,7 @@ export class CameraBody {
   private readonly meshes = [createGroundShadow(), ...this.shell, ...this.hardware];
   readonly group = new Group().add(...this.meshes);
 
-  setAppearance(appearance: CameraAppearance): void {
-    const paints = getPaints(appearance);
+  setPaints(paints: Record<PaintName, Paint>): void {
     for (const { material } of [...this.shell, ...this.hardware]) {
       const { color, ...finish } = paints[material.name as PaintName];
       for (const [name, value] of Object.entries({ ...finish, color: parseHexColor(color) })) {

@@ -18,6 +18,7 @@ import {
 } from '@/domain/cameraSurface';
 import type { Point, Size } from '@/domain/geometry';
 import type { FileStorage } from '@/services/files/FileStorage';
+import { getPaints, getWordmarkColor } from '../config/paints';
 import type { Orbit, Pose } from '../utils/Orbit';
 import { CameraBody } from './CameraBody';
 import { capturePng } from './capturePng';
@@ -71,7 +72,9 @@ export class CameraScene {
   }
 
   setAppearance(appearance: CameraAppearance): void {
-    this.body.setAppearance(appearance);
+    const paints = getPaints(appearance);
+    this.body.setPaints(paints);
+    this.wordmark.setTint(getWordmarkColor(paints.plate.color));
     this.requestFrame();
   }
 

@@ -13,7 +13,9 @@ import {
 import { getFacePoint, getSurfacePoint, wrapFacePoint } from '@/domain/cameraSurface';
 import { DECAL_SIZE } from '@/domain/placement';
 import type { Placement } from '@/domain/records';
-import { DECAL_MARGIN, type DecalImage } from './decalImages';
+import { ALPHA_OFFSET, BYTES_PER_PIXEL, type Pixels } from '@/imaging/pixels';
+import { parseHexColor } from '../utils/colors';
+import { DECAL_MARGIN } from './decalImages';
 import { createMesh, OVERLAY_PARAMETERS, type ShaderMesh } from './layers';
 import { DECAL_SHADER } from './shaders/decal';
 import { VERTEX_SHADER } from './shaders/lighting';
@@ -29,8 +31,8 @@ const LIFT_GROWTH = 1.3;
 const GRID = new PlaneGeometry(1, 1, SEGMENT_COUNT, SEGMENT_COUNT);
 const GRID_UVS = GRID.attributes.uv.array.map((value, index) => (index % 2 ? 1 - value : value));
 
-function createTexture({ pixels, width, height }: DecalImage): DataTexture {
-  const texture = new DataTexture(pixels, width, height);
+function createTexture({ bytes, width, height }: Pixels): DataTexture {
+  const texture = new DataTexture(bytes, width, height);
   texture.generateMipmaps = true;
   texture.minFilter = LinearMipmapLinearFilter;
   texture.magFilter = LinearFilter;
@@ -55,7 +57,7 @@ export class Decal {
   private readonly centerNormal = new Vector3();
 
   constructor(
-    private readonly image: DecalImage,
+    private readonly image: Pixels,
     shadowOpacity: number,
   ) {
     this.texture = createTexture(image);
@@ -65,6 +67,7 @@ export class Decal {
       fragmentShader: DECAL_SHADER,
       uniforms: {
         map: { value: this.texture },
+        tint: { value: [1, 1, 1] },
         opacity: { value: 1 },
         shadowOpacity: { value: shadowOpacity },
         shadowOffset: { value: [0, 0] },
@@ -106,6 +109,11 @@ export class Decal {
     ];
   }
 
+  /** Multiplies the image by `color`. */
+  setTint(color: string): void {
+    this.mesh.material.uniforms.tint.value = parseHexColor(color);
+  }
+
   setOpacity(opacity: number): void {
     this.mesh.material.uniforms.opacity.value = opacity;
   }
@@ -121,9 +129,9 @@ export class Decal {
   }
 
   isOpaqueAt(uv: Vector2): boolean {
-    const { pixels, width, height } = this.image;
+    const { bytes, width, height } = this.image;
     const pixelIndex = Math.floor(uv.y * height) * width + Math.floor(uv.x * width);
-    return pixels[4 * pixelIndex + 3] > 127;
+    return bytes[BYTES_PER_PIXEL * pixelIndex + ALPHA_OFFSET] > 127;
   }
 
   dispose(): void {

@@ -41,7 +41,7 @@ export class Landing {
     const { stickerId, isMotionReduced, onImpact } = this.request;
     const entry = this.stickers.getEntry(stickerId);
     if (!entry || entry.decal === null) return false;
-    if (!this.hasTurned) this.orbit.turnToFace(entry.sticker.placement.face);
+    if (!this.hasTurned) this.orbit.turnToLocation(entry.sticker.placement);
     this.hasTurned = true;
     if (!entry.decal) return true;
 

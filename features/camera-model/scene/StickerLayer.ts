@@ -6,7 +6,7 @@ import { Decal } from './Decal';
 import { loadDecalImage } from './decalImages';
 import { RENDER_ORDER } from './layers';
 
-const SHADOW_OPACITY = 0.3;
+const SHADOW_OPACITY = 0.36;
 const UNSELECTED_OPACITY = 0.4;
 /** Loading yields to the event loop after this long, so frames and touches continue. */
 const TIME_SLICE_MS = 10;

@@ -1,8 +1,8 @@
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { WebGLRenderTarget, type Camera, type Scene, type WebGLRenderer } from 'three';
 import type { Size } from '@/domain/geometry';
 import { encodePng, renderImage } from '@/imaging/images';
-import { PREMULTIPLIED_RGBA } from './decalImages';
+import { BYTES_PER_PIXEL, createImageFromPixels } from '@/imaging/pixels';
 
 /** expo-gl has no multisampled render targets, so edges are smoothed by downscaling. */
 const SUPERSAMPLING = 2;
@@ -14,16 +14,16 @@ function readScenePixels(
   { width, height }: Size,
 ) {
   const target = new WebGLRenderTarget(width, height);
-  const pixels = new Uint8Array(4 * width * height);
+  const bytes = new Uint8Array(BYTES_PER_PIXEL * width * height);
   try {
     renderer.setRenderTarget(target);
     renderer.render(scene, camera);
-    renderer.readRenderTargetPixels(target, 0, 0, width, height, pixels);
+    renderer.readRenderTargetPixels(target, 0, 0, width, height, bytes);
   } finally {
     renderer.setRenderTarget(null);
     target.dispose();
   }
-  return pixels;
+  return { width, height, bytes };
 }
 
 export function capturePng(
@@ -33,14 +33,7 @@ export function capturePng(
   size: Size,
 ): Uint8Array {
   const sourceSize = { width: size.width * SUPERSAMPLING, height: size.height * SUPERSAMPLING };
-  const data = Skia.Data.fromBytes(readScenePixels(renderer, scene, camera, sourceSize));
-  const source = Skia.Image.MakeImage(
-    { ...sourceSize, ...PREMULTIPLIED_RGBA },
-    data,
-    4 * sourceSize.width,
-  );
-  data.dispose();
-  if (!source) throw new Error(`Cannot create a ${sourceSize.width} × ${sourceSize.height} image.`);
+  const source = createImageFromPixels(readScenePixels(renderer, scene, camera, sourceSize));
   const image = renderImage(size, (canvas) => {
     // GL rows run from the bottom up.
     canvas.translate(0, size.height);

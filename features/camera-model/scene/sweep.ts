@@ -45,6 +45,7 @@ function createRings(profile: Sweep['profile']): Ring[] {
     const [previous, next] = [profile[index - 1], profile[index + 1]];
     const incoming = previous && Math.atan2(previous[0] - radius, height - previous[1]);
     const outgoing = next && Math.atan2(radius - next[0], next[1] - height);
+    if (radius === 0 && !next) return { radius, height, slope: Math.PI / 2 };
     if (!previous || !next) return { radius, height, slope: incoming ?? outgoing };
     const turn = Math.atan2(Math.sin(outgoing - incoming), Math.cos(outgoing - incoming));
     const stepCount = Math.ceil(bevel / BEVEL_STEP_LENGTH);

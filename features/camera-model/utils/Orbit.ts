@@ -1,5 +1,5 @@
 import { clampNumber } from '@/domain/geometry';
-import { CAMERA_FACES, type CameraFace } from '@/domain/records';
+import { CAMERA_FACES, type CameraFace, type Placement } from '@/domain/records';
 
 /** Radians. A positive yaw turns the front to the right, and a positive pitch shows the top. */
 export interface Pose {
@@ -7,6 +7,8 @@ export interface Pose {
   pitch: number;
   zoom: number;
 }
+
+export type ViewTarget = Pick<Placement, 'face' | 'u'>;
 
 /** Three-quarter views, in which one face dominates and its neighbors show. */
 const FACE_VIEWS: Record<CameraFace, Omit<Pose, 'zoom'>> = {
@@ -16,6 +18,9 @@ const FACE_VIEWS: Record<CameraFace, Omit<Pose, 'zoom'>> = {
   left: { yaw: Math.PI / 2 - 0.3, pitch: 0.2 },
   top: { yaw: 0.12, pitch: 1.1 },
 };
+/** For the part of the front that the lens hides in the usual view. */
+const BESIDE_LENS_VIEW = { yaw: -0.6, pitch: 0.24 };
+const BESIDE_LENS_MIN_U = 0.8;
 const FACE_CYCLE: CameraFace[] = ['front', 'right', 'back', 'left', 'top'];
 
 const MAX_ZOOM = 2.2;
@@ -37,6 +42,10 @@ function wrapAngle(angle: number): number {
   return Math.atan2(Math.sin(angle), Math.cos(angle));
 }
 
+function getView({ face, u }: ViewTarget) {
+  return face === 'front' && u > BESIDE_LENS_MIN_U ? BESIDE_LENS_VIEW : FACE_VIEWS[face];
+}
+
 /** The viewer's angle and zoom. It lives outside the canvas, so it survives a lost GL context. */
 export class Orbit {
   pose: Pose;
@@ -45,10 +54,10 @@ export class Orbit {
   private listener?: () => void;
 
   constructor(
-    face: CameraFace,
+    initialTarget: ViewTarget,
     private readonly isMotionReduced: boolean,
   ) {
-    this.pose = this.target = { ...FACE_VIEWS[face], zoom: 1 };
+    this.pose = this.target = { ...getView(initialTarget), zoom: 1 };
   }
 
   /** Calls `listener` whenever a frame is needed, until the returned function is called. */
@@ -108,16 +117,16 @@ export class Orbit {
     this.animateTo({ zoom: this.target.zoom === 1 ? CLOSE_UP_ZOOM : 1 }, TURN_RATE);
   }
 
-  /** Takes the shorter way around. */
-  turnToFace(face: CameraFace): void {
-    const { yaw, pitch } = FACE_VIEWS[face];
+  turnToLocation(location: ViewTarget): void {
+    const { yaw, pitch } = getView(location);
+    // Takes the shorter way around.
     this.animateTo({ yaw: this.pose.yaw + wrapAngle(yaw - this.pose.yaw), pitch }, TURN_RATE);
   }
 
   turnToAdjacentFace(direction: 1 | -1): CameraFace {
     const index = FACE_CYCLE.indexOf(this.getFace()) + direction;
     const face = FACE_CYCLE[(index + FACE_CYCLE.length) % FACE_CYCLE.length];
-    this.turnToFace(face);
+    this.turnToLocation({ face, u: 0.5 });
     return face;
   }
 

@@ -34,7 +34,7 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
         createPlacements(listPlacements(library.getState().library, camera.id), 1, 0)[0],
     ),
   );
-  const { orbit, scene, sceneRef } = useCameraView(placement.face);
+  const { orbit, scene, sceneRef } = useCameraView(placement);
   const [gestures] = useState(() => new PlacementGestures());
 
   const stickers = useMemo(
@@ -49,7 +49,7 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
     const hasChangedFace = nextPlacement.face !== placement.face;
     if (hasChangedFace) haptics.playHaptic('selection');
     if (hasChangedFace || !scene?.projectLocation(nextPlacement))
-      orbit.turnToFace(nextPlacement.face);
+      orbit.turnToLocation(nextPlacement);
     setPlacement(nextPlacement);
   }
 

@@ -5,6 +5,7 @@ export const DECAL_SHADER = /* glsl */ `
   ${LIGHTING}
 
   uniform sampler2D map;
+  uniform vec3 tint;
   uniform float opacity, shadowOpacity;
   uniform vec2 shadowOffset;
 
@@ -18,6 +19,6 @@ export const DECAL_SHADER = /* glsl */ `
     float shadow = shadowOpacity * 0.5 * (
       textureLod(map, vUv - shadowOffset, 2.0).a + textureLod(map, vUv - 1.6 * shadowOffset, 3.0).a
     );
-    gl_FragColor = opacity * vec4(texel.rgb * light, texel.a + shadow * (1.0 - texel.a));
+    gl_FragColor = opacity * vec4(texel.rgb * tint * light, texel.a + shadow * (1.0 - texel.a));
   }
 `;

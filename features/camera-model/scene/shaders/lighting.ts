@@ -51,19 +51,19 @@ export const LIGHTING = /* glsl */ `
   float getSoftBoxes(vec3 direction, float roughness) {
     float blur = 0.012 + 0.75 * roughness * roughness;
     float azimuth = atan(direction.x, direction.z) - 0.45 * direction.y;
-    float strips = getBand(azimuth, 0.62, 0.085, blur)
-      + 0.7 * getBand(azimuth, 0.79, 0.022, blur)
-      + 0.6 * getBand(azimuth, 1.55, 0.16, blur)
+    float strips = getBand(azimuth, 0.7, 0.105, blur)
+      + 0.75 * getBand(azimuth, 0.87, 0.018, blur)
+      + 0.7 * getBand(azimuth, 1.9, 0.2, blur)
       + 0.8 * getBand(azimuth, -0.45, 0.12, blur)
       + 0.9 * getBand(azimuth, -1.6, 0.2, blur);
-    float stripFade = smoothstep(-0.85, 0.1, direction.y) * (1.0 - smoothstep(0.55, 0.8, direction.y));
-    return 1.5 * strips * stripFade + 1.4 * smoothstep(0.72 - blur, 0.76 + blur, direction.y);
+    float stripFade = smoothstep(-0.85, -0.1, direction.y) * (1.0 - smoothstep(0.4, 0.7, direction.y));
+    return 1.25 * strips * stripFade + 0.5 * smoothstep(0.72 - blur, 0.76 + blur, direction.y);
   }
 
-  // The brightness of the room behind the soft boxes, with a dark horizon.
+  // The brightness of the room behind the soft boxes. Its dark patches give chrome its contrast.
   float getRoom(vec3 direction, float roughness) {
-    float horizon = getBand(direction.y, -0.62, 0.2, 0.15 + roughness);
-    return (0.52 + 0.24 * direction.y) * (1.0 - 0.62 * horizon * (1.0 - 0.6 * roughness));
+    float patches = smoothstep(0.1, 0.8, sin(4.5 * direction.x - 2.0 * direction.y + 2.4 * direction.z));
+    return (0.52 + 0.14 * direction.y) * (1.0 - 0.85 * patches * (1.0 - roughness));
   }
 
   // The light that passes a cylinder (x, y, radius) to a point on the plane that it stands on.

@@ -28,10 +28,10 @@ export const PAINT_SHADER = /* glsl */ `
     vec3 facing = abs(vModelNormal);
     vec2 point = facing.y > 0.7 ? vModelPosition.xz
       : facing.x > facing.z ? vModelPosition.zy : vModelPosition.xy;
-    if (brushing > 0.0) return 1.0 + 0.16 * brushing * getNoise(point * vec2(1.6, 120.0));
+    if (brushing > 0.0) return 1.0 + 0.2 * brushing * getNoise(point * vec2(1.6, 120.0));
     // The difference of two samples is the relief of pebbles that are lit from above.
-    vec2 pebble = mat2(0.8, 0.6, -0.6, 0.8) * point * 42.0;
-    return 1.0 + 0.2 * grain * (getNoise(pebble) - getNoise(pebble + vec2(-0.3, 0.4)));
+    vec2 pebble = mat2(0.8, 0.6, -0.6, 0.8) * point * 47.0;
+    return 1.0 + 0.26 * grain * (getNoise(pebble) - getNoise(pebble + vec2(-0.3, 0.4)));
   }
 
   void main() {
@@ -44,17 +44,18 @@ export const PAINT_SHADER = /* glsl */ `
     float softBoxes = getSoftBoxes(reflected, blur);
     float room = getRoom(reflected, blur);
     float shade = getShade();
-    vec3 albedo = pow(color, vec3(2.2)) * getTexture();
+    vec3 albedo = pow(color, vec3(2.2));
 
     float key = dot(normal, KEY_LIGHT);
     float fill = max(dot(normal, vec3(-0.92, 0.1, 0.38)), 0.0);
-    float light = (0.34 + 0.1 * normal.y + 0.92 * max(key, 0.0) + 0.2 * fill) * shade;
+    float light = (0.3 + 0.04 * normal.y + 0.78 * sqrt(max(key, 0.0) + 0.02) * smoothstep(-0.4, 0.5, key) + 0.2 * fill) * shade;
     vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 0.01));
-    vec3 scattered = 0.5 * scattering * max(1.0 - light, 0.0) * hue * hue;
-    vec3 diffuse = albedo * (light + scattered) * (1.0 - 0.12 * coat);
-    vec3 metal = mix(albedo + 0.02, vec3(1.0), 0.4 * fresnel) * (1.15 * room + softBoxes) * shade;
-    float highlight = coat * (0.2 * softBoxes * shade + (0.02 + 0.6 * fresnel) * room);
-    gl_FragColor = vec4(encodeColor(mix(diffuse, metal, metalness) + highlight), 1.0);
+    vec3 scattered = 0.34 * scattering * max(1.0 - light, 0.0) * hue * hue;
+    // A thick coat deepens the color below it.
+    vec3 diffuse = albedo * (light + scattered) * mix(vec3(1.0), 0.86 * hue, 0.55 * coat * coat);
+    vec3 metal = mix(0.94 * albedo + 0.06, vec3(1.0), 0.3 * fresnel) * (1.2 * room + softBoxes) * shade;
+    float highlight = coat * ((0.1 + 0.3 * albedo.g + 0.12 * coat) * softBoxes * shade + (0.012 + 0.4 * fresnel) * room);
+    gl_FragColor = vec4(encodeColor(getTexture() * (mix(diffuse, metal, metalness) + highlight)), 1.0);
   }
 `;
 
