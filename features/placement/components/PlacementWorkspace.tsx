@@ -16,7 +16,7 @@ import { CameraCanvas } from '@/features/camera-model/components/CameraCanvas';
 import { useCameraView } from '@/features/camera-model/hooks/useCameraView';
 import { useAction } from '@/hooks/useAction';
 import { listPlacements } from '@/stores/library/stickerActions';
-import { PlacementGestures } from '../utils/PlacementGestures';
+import { createPlacementGesture, type GestureState } from '../utils/placementGesture';
 import { PlacementControls } from './PlacementControls';
 
 /** Draws the edited sticker above all others, where saving puts it. */
@@ -35,7 +35,7 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
     ),
   );
   const { orbit, scene, sceneRef } = useCameraView(placement);
-  const [gestures] = useState(() => new PlacementGestures());
+  const [gestureState] = useState<GestureState>({});
 
   const stickers = useMemo(
     () =>
@@ -92,7 +92,7 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
         selectedStickerId={sticker.id}
         orbit={orbit}
         sceneRef={sceneRef}
-        gesture={gestures.createGesture({
+        gesture={createPlacementGesture(gestureState, {
           stickerId: sticker.id,
           placement,
           scene,
