@@ -34,11 +34,11 @@ const SLOTS: Slot[] = [
   ['back', 0, -0.6, 0.92],
   ['back', -1.15, 0.08, 1.02],
   ['back', 1.28, -0.66, 0.88],
-  ['back', -1.28, -0.62, 0.88],
+  ['back', -1.25, -0.66, 0.84],
   ['left', 0, -0.62, 1],
-  ['right', 0.08, -0.62, 0.94],
+  ['right', 0.06, -0.56, 0.86],
   ['left', -0.04, 0.12, 1],
-  ['right', 0.08, 0.08, 0.94],
+  ['right', 0.12, 0.12, 0.94],
   ['top', -0.02, 0, 0.9],
   ['top', 0.6, 0, 0.84],
   ['back', -0.48, 0.78, 0.74],
@@ -48,9 +48,9 @@ const SLOTS: Slot[] = [
 
 const MAX_TILT_DEG = 12;
 /** How far a later layer lies from its slot's center, so that the layer below shows. */
-const LAYER_OFFSET = 0.13;
+const LAYER_OFFSET = 0.11;
 /** A decal occupies a slot if their distance is below this fraction of the sum of their radii. */
-const OCCUPIED_DISTANCE_RATIO = 0.72;
+const OCCUPIED_DISTANCE_RATIO = 0.68;
 /** The fraction of a decal's radius that must clear the lens. Its corners are mostly transparent. */
 const LENS_CLEARANCE_RATIO = 0.85;
 /** Multiples of this angle never repeat and are evenly spread. */
@@ -58,7 +58,7 @@ const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 const SLOT_CENTERS = SLOTS.map(([face, x, y]) => wrapFacePoint(face, x, y).position);
 
-/** Moves a placement that the lens would cover to the lens's rim. */
+/** Moves a placement that the lens would cover to the lens's rim, and returns any other itself. */
 export function avoidLens(placement: Placement): Placement {
   if (placement.face !== 'front') return placement;
   const { x, y } = getFacePoint(placement);

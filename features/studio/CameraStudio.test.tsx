@@ -10,7 +10,7 @@ async function renderStudio({ stickerCount = 0, ...fields } = {}) {
   return { getRouteName, getCamera: () => getLibrary().cameras.get(camera.id) };
 }
 
-const pressElement = (element) => act(async () => fireEvent.press(element));
+const pressElement = (element) => act(async () => void fireEvent.press(element));
 const pressButton = (name) => pressElement(screen.getAllByRole('button', { name }).at(-1));
 const pressSwatch = (group, name) =>
   pressElement(within(screen.getByLabelText(group)).getByRole('radio', { name }));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Canvas } from '@react-three/fiber';
-import { useState, type ReactNode } from 'react';
+import { useReducer, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -40,11 +40,13 @@ export function CameraCanvas({
   const { documentFiles } = useServices();
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
-  const [, setAnnouncedFace] = useState(() => content.orbit.getFace());
+  // The orbit is not React state, so a turn needs a render to update the accessibility value.
+  const [, requestRender] = useReducer((count: number) => count + 1, 0);
 
   function rotateModel({ nativeEvent }: AccessibilityActionEvent) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    setAnnouncedFace(content.orbit.turnToAdjacentFace(direction));
+    content.orbit.turnToAdjacentFace(direction);
+    requestRender();
   }
 
   function showFallback() {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BottomPanel } from '@/components/BottomPanel';
 import { SPACING } from '@/constants';
 
-/** The controls below the model. They scroll before they take half of the screen from it. */
+/** The controls below the model. With large text they scroll, so that the model keeps its room. */
 export function ControlPanel({ children }: PropsWithChildren) {
   return (
     <BottomPanel style={styles.panel}>
@@ -15,6 +15,6 @@ export function ControlPanel({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '48%' },
+  panel: { maxHeight: '54%' },
   content: { gap: SPACING.sm },
 });

@@ -81,7 +81,7 @@ function createWindow(
   ];
   const paneProfile: ProfilePoint[] = [
     [innerRadius, height - 0.024],
-    [0, height - 0.008],
+    [0, height - 0.016],
   ];
   return [
     { ...mount, paint: frame, profile },

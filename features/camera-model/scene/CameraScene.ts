@@ -31,8 +31,6 @@ import { StickerLayer } from './StickerLayer';
 const VIEW_DISTANCE = 12;
 /** Encloses the model and its shadow. A short depth range suits a 16-bit depth buffer. */
 const SCENE_RADIUS = 3;
-/** The half-width that the model needs at any yaw. */
-const FRAME_HALF_WIDTH = 1.92;
 const SHARED_IMAGE_SIZE = { width: 1280, height: 1120 };
 const SHARED_IMAGE_ZOOM = 0.88;
 const MAX_MARCH_STEP_COUNT = 64;
@@ -150,8 +148,11 @@ export class CameraScene {
 
   private frameModel({ width, height }: Size, { yaw, pitch, zoom }: Pose): void {
     const aspect = width / height;
-    const modelHalfHeight = 1.3 * Math.cos(pitch) + 1.6 * Math.abs(Math.sin(pitch));
-    const halfHeight = Math.max(modelHalfHeight, FRAME_HALF_WIDTH / aspect) / zoom;
+    // The room that the model needs at any yaw. Pitch brings one edge nearer, which enlarges it.
+    const tilt = Math.abs(Math.sin(pitch));
+    const modelHalfWidth = 1.89 + 0.14 * tilt;
+    const modelHalfHeight = 1.34 * Math.cos(pitch) + 1.5 * tilt;
+    const halfHeight = Math.max(modelHalfHeight, modelHalfWidth / aspect) / zoom;
     this.viewCamera.aspect = aspect;
     this.viewCamera.fov = (Math.atan(halfHeight / VIEW_DISTANCE) * 360) / Math.PI;
     this.viewCamera.updateProjectionMatrix();

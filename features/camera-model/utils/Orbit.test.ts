@@ -50,7 +50,10 @@ test('a turn takes the shorter way after several revolutions', () => {
 test('stepping visits every face and returns to the front', () => {
   const orbit = createOrbit();
 
-  const faces = Array.from({ length: 5 }, () => orbit.turnToAdjacentFace(1));
+  const faces = Array.from({ length: 5 }, () => {
+    orbit.turnToAdjacentFace(1);
+    return orbit.getFace();
+  });
 
   expect(faces).toEqual(['right', 'back', 'left', 'top', 'front']);
 });

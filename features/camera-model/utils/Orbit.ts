@@ -123,11 +123,10 @@ export class Orbit {
     this.animateTo({ yaw: this.pose.yaw + wrapAngle(yaw - this.pose.yaw), pitch }, TURN_RATE);
   }
 
-  turnToAdjacentFace(direction: 1 | -1): CameraFace {
+  turnToAdjacentFace(direction: 1 | -1): void {
     const index = FACE_CYCLE.indexOf(this.getFace()) + direction;
     const face = FACE_CYCLE[(index + FACE_CYCLE.length) % FACE_CYCLE.length];
     this.turnToLocation({ face, u: 0.5 });
-    return face;
   }
 
   /** Swings into the front view, from the right if `direction` is 1. */

@@ -35,6 +35,7 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
     ),
   );
   const { orbit, scene, sceneRef } = useCameraView(placement);
+  const [hasFailed, setHasFailed] = useState(false);
   const [gestureState] = useState<GestureState>({});
 
   const stickers = useMemo(
@@ -99,11 +100,14 @@ export function PlacementWorkspace({ sticker, camera }: { sticker: Sticker; came
           orbit,
           onCommit: changePlacement,
         })}
+        onFailure={() => setHasFailed(true)}
         style={styles.fill}
       />
-      <Text variant="footnote" align="center" isInBar style={styles.hint}>
-        {t('placement.hint')}
-      </Text>
+      {!hasFailed && (
+        <Text variant="footnote" align="center" isInBar style={styles.hint}>
+          {t('placement.hint')}
+        </Text>
+      )}
       <PlacementControls placement={placement} onChange={changePlacement} />
     </Screen>
   );

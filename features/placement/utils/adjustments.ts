@@ -41,13 +41,22 @@ export function moveToFace(placement: Placement, face: CameraFace): Placement {
   return adjustPlacement(placement, getFaceLocation(face, FACE_CENTERS[face]));
 }
 
-/** Moves one step along the face, with y up, and across an edge onto the next face. */
-export function nudgePlacement(placement: Placement, direction: Point): Placement {
+function offsetPlacement(placement: Placement, direction: Point, stepCount: number): Placement {
   const { x, y } = getFacePoint(placement);
+  const distance = stepCount * NUDGE_DISTANCE;
   const { position } = wrapFacePoint(
     placement.face,
-    x + direction.x * NUDGE_DISTANCE,
-    y + direction.y * NUDGE_DISTANCE,
+    x + direction.x * distance,
+    y + direction.y * distance,
   );
-  return adjustPlacement(placement, findNearestLocation(position));
+  return { ...placement, ...findNearestLocation(position) };
+}
+
+/** Moves one step, with y up. It crosses onto the next face, and sideways it skips the lens. */
+export function nudgePlacement(placement: Placement, direction: Point): Placement {
+  for (let stepCount = 1; ; stepCount++) {
+    const candidate = offsetPlacement(placement, direction, stepCount);
+    const adjusted = avoidLens(candidate);
+    if (adjusted === candidate || direction.x === 0) return adjusted;
+  }
 }

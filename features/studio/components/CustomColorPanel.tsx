@@ -58,7 +58,7 @@ export function CustomColorPanel({
     <>
       <View style={styles.header}>
         <View style={[styles.sample, { backgroundColor: color }]} />
-        <View style={styles.titles}>
+        <View style={styles.fill}>
           <Text role="heading" variant="bodyStrong">
             {title}
           </Text>
@@ -74,11 +74,11 @@ export function CustomColorPanel({
           convertHslToHex({ ...trackHsl, [key]: value }),
         );
         return (
-          <View key={key}>
-            <Text variant="label" aria-hidden>
+          <View key={key} style={styles.channel}>
+            <Text variant="label" aria-hidden isInBar style={styles.label}>
               {t(`studio.${name}`)}
             </Text>
-            <View>
+            <View style={styles.fill}>
               <LinearGradient
                 colors={[first, second, ...rest]}
                 start={[0, 0]}
@@ -117,7 +117,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.trackInactive,
     borderRadius: RADIUS.pill,
   },
-  titles: { flex: 1 },
+  fill: { flex: 1 },
+  channel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { width: '30%' },
   track: {
     position: 'absolute',
     top: (MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2,

@@ -6,6 +6,8 @@ import { formatFloats, LIGHTING } from './lighting';
 export const GROUND_SHADOW_SHADER = /* glsl */ `
   ${LIGHTING}
 
+  uniform mat4 projectionMatrix;
+
   void main() {
     vec2 point = vModelPosition.xz;
     vec3 footprint = vec3(${formatFloats(BODY_CORE.x, BODY_CORE.z, BODY.cornerRadius)});
@@ -16,6 +18,10 @@ export const GROUND_SHADOW_SHADER = /* glsl */ `
       * (1.0 - 0.36 * (1.0 - smoothstep(0.1, 1.15, penumbraDistance)))
       * (1.0 - 0.22 * (1.0 - smoothstep(0.0, 0.7, lensDistance)));
     float elevation = dot(normalize(vViewNormal), normalize(-vViewPosition));
-    gl_FragColor = vec4(0.0, 0.0, 0.0, (1.0 - light) * smoothstep(-0.1, 0.1, elevation));
+    // Fades out before the edge of the view, which would cut it off in a straight line.
+    vec4 clipPosition = projectionMatrix * vec4(vViewPosition, 1.0);
+    vec2 edgeFade = 1.0 - smoothstep(0.86, 1.0, abs(clipPosition.xy / clipPosition.w));
+    float opacity = (1.0 - light) * smoothstep(-0.1, 0.1, elevation) * edgeFade.x * edgeFade.y;
+    gl_FragColor = vec4(0.0, 0.0, 0.0, opacity);
   }
 `;
