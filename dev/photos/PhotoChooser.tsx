@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { DialogActions } from '@/components/DialogActions';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -15,7 +14,7 @@ import type { ChooserRequest, PreviewPhotos } from './previewPhotos';
 
 const INTRODUCTIONS = {
   camera: 'A phone opens its camera here. In the preview, pick the photo that it takes.',
-  library: 'Try a sample, or use a photo of your own. It stays on this computer.',
+  library: 'Your photo stays on this computer.',
 };
 
 function openFileDialog(choosePhoto: ChooserRequest['choosePhoto']): void {
@@ -31,6 +30,15 @@ function ChooserSheet({ origin, choosePhoto }: ChooserRequest) {
   return (
     <Sheet title="Photos" isClosing={false} isCovered={false} onDismiss={cancel} onClosed={cancel}>
       <Text color="textSecondary">{INTRODUCTIONS[origin]}</Text>
+      <Button
+        label="Choose a file"
+        icon="upload"
+        onPress={() => openFileDialog(choosePhoto)}
+        style={styles.button}
+      />
+      <Text role="heading" variant="bodyStrong" style={styles.heading}>
+        Or try a sample
+      </Text>
       <View style={styles.grid}>
         {SAMPLE_NAMES.map((name) => (
           <Touchable
@@ -46,10 +54,7 @@ function ChooserSheet({ origin, choosePhoto }: ChooserRequest) {
       <Text variant="footnote" color="textSecondary">
         CC0 photos by Skitterphoto, Snapwire, Pixabay, Public Domain Pictures and Rachel Michetti.
       </Text>
-      <DialogActions>
-        <Button label="Choose a file" icon="upload" onPress={() => openFileDialog(choosePhoto)} />
-        <Button label="Cancel" variant="secondary" onPress={cancel} />
-      </DialogActions>
+      <Button label="Cancel" variant="secondary" onPress={cancel} style={styles.button} />
     </Sheet>
   );
 }
@@ -71,6 +76,8 @@ export function PhotoChooser({ photos }: { photos: PreviewPhotos }) {
 }
 
 const styles = StyleSheet.create({
+  button: { marginTop: SPACING.md },
+  heading: { marginTop: SPACING.lg },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,7 @@ export function DraftOffer({ draft, onChoose }: DraftOfferProps) {
     <>
       <Image
         accessible
-        alt={t('photoSource.draft.photoLabel')}
+        accessibilityLabel={t('photoSource.draft.photoLabel')}
         source={documentFiles.getUri(draft.workingPath)}
         cachePolicy="none"
         style={styles.photo}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomPanel } from '@/components/BottomPanel';
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ToolButton } from '@/components/ToolButton';
 import { SPACING } from '@/constants';
@@ -21,20 +22,22 @@ export function StickerActions({ sticker }: { sticker: Sticker }) {
 
   return (
     <BottomPanel style={styles.panel}>
-      <View style={styles.row}>
-        <View style={styles.tool}>
-          <ToolButton
-            icon="image"
-            label={t('detail.viewOriginal')}
-            disabled={!sourcePhoto}
-            onPress={() => navigation.navigate('OriginalPhoto', routeParams)}
-          />
-          {!sourcePhoto && (
-            <Text variant="caption" color="textSecondary" align="center" isInBar>
-              {t('detail.original.unavailable')}
-            </Text>
-          )}
+      {!sourcePhoto && (
+        <View style={styles.note}>
+          <Icon name="info" size={14} color="textSecondary" />
+          <Text variant="footnote" color="textSecondary" isInBar>
+            {t('detail.original.unavailable')}
+          </Text>
         </View>
+      )}
+      <View style={styles.row}>
+        <ToolButton
+          icon="image"
+          label={t('detail.viewOriginal')}
+          disabled={!sourcePhoto}
+          onPress={() => navigation.navigate('OriginalPhoto', routeParams)}
+          style={styles.tool}
+        />
         <ToolButton
           icon="edit-2"
           label={t('detail.edit')}
@@ -75,6 +78,7 @@ export function StickerActions({ sticker }: { sticker: Sticker }) {
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginLeft: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.xs },
   tool: { flex: 1 },
   // With large text, each button takes its own row.

@@ -54,10 +54,13 @@ export function ZoomablePhoto({ uri, onError }: { uri: string; onError(): void }
     <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
       <GestureDetector gesture={gesture}>
         <View style={styles.layer} collapsable={false}>
-          <Animated.View style={[styles.layer, zoomStyle]}>
+          <Animated.View
+            accessible
+            role="img"
+            aria-label={t('detail.original.title')}
+            style={[styles.layer, zoomStyle]}
+          >
             <Image
-              accessible
-              alt={t('detail.original.title')}
               source={uri}
               contentFit="contain"
               cachePolicy="none"
