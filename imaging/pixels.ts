@@ -28,3 +28,15 @@ export function createImageFromPixels({ width, height, bytes }: Pixels): SkImage
     throw new Error(`Cannot create a ${width} × ${height} image from ${bytes.length} bytes.`);
   return image;
 }
+
+/** Adds `padding` transparent pixels on every side. */
+export function padPixels({ width, height, bytes }: Pixels, padding: number): Pixels {
+  const size = { width: width + 2 * padding, height: height + 2 * padding };
+  const paddedBytes = new Uint8Array(size.width * size.height * BYTES_PER_PIXEL);
+  const bytesPerRow = width * BYTES_PER_PIXEL;
+  for (let y = 0; y < height; y++) {
+    const row = bytes.subarray(y * bytesPerRow, (y + 1) * bytesPerRow);
+    paddedBytes.set(row, ((y + padding) * size.width + padding) * BYTES_PER_PIXEL);
+  }
+  return { ...size, bytes: paddedBytes };
+}

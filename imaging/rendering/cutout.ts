@@ -120,10 +120,14 @@ export function createCutout(photo: SkImage, mask: SkImage): SkImage {
     const decodedMask = track(createImageFromPixels(maskPixels));
     const shader = createEdgeShader(track, photo, decodedMask, bounds);
     const edgePaint = createPaint(track, { shader, blendMode: BlendMode.Src });
+    edgePaint.setAntiAlias(false);
+    // One draw call sets the shader up once.
+    const edgePathBuilder = track(Skia.PathBuilder.Make());
+    tiles.edge.forEach((rect) => edgePathBuilder.addRect(rect));
     return renderImage(bounds, (canvas) => {
       canvas.translate(-bounds.x, -bounds.y);
       tiles.opaque.forEach((rect) => canvas.drawImageRect(photo, rect, rect, copyPaint));
-      tiles.edge.forEach((rect) => canvas.drawRect(rect, edgePaint));
+      canvas.drawPath(track(edgePathBuilder.build()), edgePaint);
     });
   });
 }

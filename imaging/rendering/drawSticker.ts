@@ -6,7 +6,7 @@ import {
   type SkShader,
 } from '@shopify/react-native-skia';
 import { resolveFilterId } from '@/domain/filterTiers';
-import { fitRect, type Rect } from '@/domain/geometry';
+import type { Rect } from '@/domain/geometry';
 import { renderImage } from '../images';
 import {
   createImageShader,
@@ -22,10 +22,14 @@ import { inflateRect, offsetRect, roundOutRect, scaleRect } from './rects';
 import { runWithResources, type TrackResource } from './resources';
 import type { Scene } from './scene';
 
+// The pixels per style unit above which a CPU surface enlarges a runtime shader's result.
+const MAX_FILTER_SCALE = 2;
+const MAX_MATERIAL_SCALE = 1.25;
+
 /** Maps style units to the canvas's pixels. */
 export interface Viewport extends Transform {
-  /** Above this scale, runtime shaders are evaluated at it and enlarged. For CPU surfaces. */
-  maxShaderScale?: number;
+  /** False for a CPU surface, where runtime shaders are slow. */
+  isGpuBacked: boolean;
 }
 
 interface DrawContext {
@@ -35,12 +39,12 @@ interface DrawContext {
   track: TrackResource;
 }
 
-function getShaderScale({ scale, maxShaderScale = Infinity }: Viewport): number {
-  return Math.min(scale, maxShaderScale);
+function getShaderScale({ scale, isGpuBacked }: Viewport, maxScale: number): number {
+  return isGpuBacked ? scale : Math.min(scale, maxScale);
 }
 
-function limitShaderScale({ viewport, track }: DrawContext, shader: SkShader, bounds: Rect) {
-  const scale = getShaderScale(viewport);
+/** Returns `shader` evaluated within `bounds` at `scale` pixels per style unit. */
+function resampleShader({ viewport, track }: DrawContext, shader: SkShader, bounds: Rect, scale: number) {
   if (scale === viewport.scale) return shader;
   const pixelRect = inflateRect(roundOutRect(scaleRect(bounds, scale)), 2);
   const image = renderImage(pixelRect, (canvas) =>
@@ -83,8 +87,9 @@ function drawSubject(context: DrawContext): void {
     drawImageInRect(canvas, subject.image, pixelRect, createPaint(track, { colorFilter }));
     return;
   }
-  const colors = subject.createFilterShader(track, filter.source, 1 / getShaderScale(viewport));
-  const shader = limitShaderScale(context, colors, subject.rect);
+  const scale = getShaderScale(viewport, MAX_FILTER_SCALE);
+  const colors = subject.createFilterShader(track, filter.source, 1 / scale);
+  const shader = resampleShader(context, colors, subject.rect, scale);
   canvas.saveLayer();
   drawImageInRect(canvas, subject.image, pixelRect);
   drawTransformed(canvas, viewport, () => coverRect(context, shader, subject.rect));
@@ -110,7 +115,8 @@ function drawMaterial(context: DrawContext): void {
   const { style, silhouette, bodyBounds } = context.scene;
   if (style.material === 'none' || !silhouette) return;
   const finish = createFinishShader(context.track, style.material, bodyBounds, silhouette);
-  coverRect(context, limitShaderScale(context, finish, bodyBounds), bodyBounds);
+  const scale = getShaderScale(context.viewport, MAX_MATERIAL_SCALE);
+  coverRect(context, resampleShader(context, finish, bodyBounds, scale), bodyBounds);
 }
 
 /** Draws below the sticker, after the material, which must not cover the shadow. */
@@ -134,11 +140,4 @@ export function drawSticker(canvas: SkCanvas, scene: Scene, viewport: Viewport):
       drawShadow(context);
     });
   });
-}
-
-/** Returns the viewport that centers `bounds`, in style units, in `target`, in pixels. */
-export function fitViewport(bounds: Rect, target: Rect): Viewport {
-  const { x, y, width } = fitRect(bounds, target);
-  const scale = width / bounds.width;
-  return { x: x - bounds.x * scale, y: y - bounds.y * scale, scale };
 }

@@ -11,7 +11,7 @@ import {
   type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
-import type { Point, Rect } from '@/domain/geometry';
+import { fitRect, type Point, type Rect } from '@/domain/geometry';
 import { getImageSize } from '../images';
 import { runWithResources, type TrackResource } from './resources';
 
@@ -50,6 +50,13 @@ export function placeImage(image: SkImage, rect: Rect): PlacedImage {
   return { image, rect, dispose: () => image.dispose() };
 }
 
+/** Returns the transform that centers `bounds` in `target`, as large as it fits. */
+export function fitTransform(bounds: Rect, target: Rect): Transform {
+  const { x, y, width } = fitRect(bounds, target);
+  const scale = width / bounds.width;
+  return { x: x - bounds.x * scale, y: y - bounds.y * scale, scale };
+}
+
 export function drawTransformed(canvas: SkCanvas, transform: Transform, draw: () => void): void {
   canvas.save();
   canvas.translate(transform.x, transform.y);
@@ -79,7 +86,7 @@ export function drawImageInRect(
   canvas.drawImageRectOptions(image, source, rect, FilterMode.Linear, MipmapMode.Nearest, paint);
 }
 
-/** Returns a shader that shows `image` in `rect` and is transparent outside it. */
+/** Returns a shader that shows `image` in `rect` and repeats its edge pixels outside it. */
 export function createImageShader(
   track: TrackResource,
   { image, rect }: Pick<PlacedImage, 'image' | 'rect'>,
@@ -89,7 +96,7 @@ export function createImageShader(
   matrix.translate(rect.x, rect.y);
   matrix.scale(rect.width / image.width(), rect.height / image.height());
   return track(
-    image.makeShaderOptions(TileMode.Decal, TileMode.Decal, filterMode, MipmapMode.None, matrix),
+    image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, matrix),
   );
 }
 

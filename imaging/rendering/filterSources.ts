@@ -16,9 +16,11 @@ float getTone(float3 color) {
   return saturate((getLuma(color) - lumaRange.x) / (lumaRange.y - lumaRange.x));
 }
 
-// Returns color with the given luma and its chroma multiplied by saturation.
+// Returns color with the given luma. The chroma follows the change in luma, times saturation.
 float3 regrade(float3 color, float luma, float saturation) {
-  return saturate(luma + (color - getLuma(color)) * saturation);
+  float sourceLuma = getLuma(color);
+  float gain = sqrt((luma + 0.05) / (sourceLuma + 0.05));
+  return saturate(luma + (color - sourceLuma) * saturation * gain);
 }
 
 // The difference of Gaussians: positive on the darker side of an edge.
@@ -49,22 +51,18 @@ export const FILTER_SOURCES = {
     float tone = getTone(base);
     float level = 0.3 + 0.24 * stepSoftly(0.22, 0.015, tone) + 0.2 * stepSoftly(0.5, 0.015, tone)
       + 0.2 * stepSoftly(0.8, 0.015, tone);
-    float3 color = regrade(base, mix(level, getLuma(base), 0.3), 1.7);
+    float3 color = regrade(base, mix(level, getLuma(base), 0.25), 1.45);
     color *= 1 - 0.4 * getDot(p, float2(0.707), 8, saturate(0.55 - tone));
-    float ink = max(stepSoftly(0.034, 0.009, getEdge(fine, coarse)), stepSoftly(-0.05, 0.015, -tone));
+    float ink = max(stepSoftly(0.03 + 0.03 * tone, 0.008, getEdge(fine, coarse)), stepSoftly(-0.04, 0.015, -tone));
     ink = max(ink, stepSoftly(-0.88, 0.04, -coarse.a));
     return mix(color, float3(0.08, 0.06, 0.11), ink);`),
 
   halftone: defineFilter(`
     float3 base = getFine(p).rgb;
-    float3 ink = 1 - regrade(base, mix(getLuma(base), 0.14 + 0.86 * getTone(base), 0.6), 1.35);
-    float key = smoothstep(0.35, 1, min(ink.r, min(ink.g, ink.b)));
-    ink = saturate(ink - 0.4 * key);
-    float3 color = float3(1, 0.98, 0.93);
-    color *= mix(float3(1), float3(0.05, 0.7, 0.93), getDot(p, float2(0.966, 0.259), 10, ink.r * ink.r));
-    color *= mix(float3(1), float3(0.95, 0.16, 0.55), getDot(p, float2(0.259, 0.966), 10, ink.g * ink.g));
-    color *= mix(float3(1), float3(1, 0.9, 0.1), getDot(p, float2(1, 0), 10, ink.b));
-    return color * (1 - 0.88 * getDot(p, float2(0.707), 10, key));`),
+    float tone = getTone(base);
+    float3 paper = mix(regrade(base, 0.55 + 0.4 * tone, 1.5), float3(1, 0.97, 0.88), 0.3 * tone);
+    float3 ink = regrade(base, 0.08 + 0.5 * tone * tone, 1.2);
+    return mix(paper, ink, getDot(p, float2(0.707), 9, 0.06 + 0.9 * (1 - tone) * (1 - 0.4 * tone)));`),
 
   duotone: defineFilter(`
     float tone = getTone(unpremul(cutout.eval(p) + 0.01 * fineBlur.eval(p)).rgb);
@@ -78,7 +76,7 @@ export const FILTER_SOURCES = {
     float2 cell = floor(rotatePoint(p, float2(0.8, 0.6)) / 1.5);
     float3 grain = float3(getRandom(cell), getRandom(cell + 71), getRandom(cell + 173));
     float3 amount = float3(
-      1.05 - 1.9 * getTone(base) + 0.9 * (base.b - base.r) + 0.6 * saturate(base.g - base.r),
+      1.15 - 1.7 * getTone(base) + 0.9 * (base.b - base.r) + 0.6 * saturate(base.g - base.r),
       0.85 - getTone(shifted) + 1.5 * (shifted.r - shifted.g),
       2 * (base.g - base.b));
     float3 ink = saturate((amount - mix(float3(0.5), grain, 0.85)) * 3 + 0.5);
@@ -92,7 +90,7 @@ export const FILTER_SOURCES = {
     float3 base = center.a > 0.1 ? center.rgb / center.a : getCoarse(p).rgb;
     float dither = (mod(cell.x + cell.y, 2) - 0.5) * 0.2;
     float luma = mix(getLuma(base), 0.08 + 0.88 * getTone(base), 0.6);
-    float3 color = regrade(base, floor(luma * 7 + 0.5 + dither) / 7, 1.4);
+    float3 color = regrade(base, floor(luma * 7 + 0.5 + dither) / 7, 1.25);
     return floor(color * 12 + 0.5) / 12 * (center.a < 0.8 ? 0.62 : 1);`),
 
   poster: defineFilter(`
@@ -121,6 +119,6 @@ export const FILTER_SOURCES = {
     float rim = saturate(1 - abs(coarse.a - 0.85) * 6.7);
     float tone = getTone(coarse.rgb);
     float3 color = float3(0.05, 0.02, 0.14) + mix(float3(0.3, 0.1, 0.7), tube, 0.4) * tone * tone * 0.6;
-    color += tube * (smoothstep(0.004, 0.045, edge) + rim);
+    color += tube * (smoothstep(0.012, 0.05, edge) + rim);
     return color + 0.6 * (smoothstep(0.04, 0.09, edge) + rim * rim * rim);`),
 };

@@ -2,7 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { limitSize } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { THUMBNAIL_SIDE, type RenderedSticker } from '@/domain/renderedSticker';
+import { normalizeStyle } from '@/domain/style';
 import { encodePng, getImageSize, renderImage, resizeImage } from '../images';
+import { createImageFromPixels, padPixels, readPixels } from '../pixels';
 import { createCutout } from './cutout';
 import { drawSticker } from './drawSticker';
 import { inflateRect, roundOutRect, scaleRect } from './rects';
@@ -15,17 +17,22 @@ const PADDING_PIXELS = 16;
 const MAX_PAINTED_SIDE = 2560;
 /** Pixels per style unit. A small subject is enlarged so that its text stays sharp. */
 const MIN_TEXT_SCALE = 1;
-const MAX_SHADER_SCALE = 2;
 
-/** Returns the painted bounds of `scene` plus padding, at the subject's own resolution. */
+/**
+ * Returns the painted bounds of `scene` plus padding, at the subject's own resolution. A plain
+ * sticker is the cutout itself, so its pixels are copied.
+ */
 export function renderScene(scene: Scene): SkImage {
-  const { paintedBounds, subject, text } = scene;
+  const { paintedBounds, style, subject, text } = scene;
+  if (normalizeStyle(style) === null) {
+    return createImageFromPixels(padPixels(readPixels(subject.image), PADDING_PIXELS));
+  }
   const scale = Math.min(
     Math.max(subject.pixelsPerUnit, text ? MIN_TEXT_SCALE : 0),
     MAX_PAINTED_SIDE / Math.max(paintedBounds.width, paintedBounds.height),
   );
   const rect = inflateRect(roundOutRect(scaleRect(paintedBounds, scale)), PADDING_PIXELS);
-  const viewport = { x: -rect.x, y: -rect.y, scale, maxShaderScale: MAX_SHADER_SCALE };
+  const viewport = { x: -rect.x, y: -rect.y, scale, isGpuBacked: false };
   return renderImage(rect, (canvas) => drawSticker(canvas, scene, viewport));
 }
 

@@ -6,6 +6,7 @@ import { isDarkColor } from './colors';
 import { createDieCut, getPathBounds, type BorderedShape } from './dieCut';
 import { createPaint, drawImageInRect, type PlacedImage } from './drawing';
 import { drawCard, layOutFrame, type InstantFrame } from './frame';
+import { layOutLabel } from './label';
 import { inflateRect, offsetRect, uniteRects } from './rects';
 import { createResourceCache, runWithResources } from './resources';
 import { BLUR_EXTENT, createScratchSurface, type ScratchSurface } from './scratchSurface';
@@ -15,9 +16,6 @@ import { layOutText, type TextBlock, type TextFonts, type TextRequest } from './
 // Lengths are in style units.
 const SILHOUETTE_SIGMA = 7;
 const MAX_FONT_SIZE = 104;
-const MIN_LABEL_WIDTH = 430;
-const LABEL_HEIGHT = 190;
-const LABEL_OVERLAP = 40;
 /** The plate that keeps a label legible over the subject, as a fraction of the font size. */
 const LABEL_PLATE_RATIO = 0.17;
 const DARK_INK = '#26292B';
@@ -53,13 +51,6 @@ export function createSceneBuilder(cutout: SkImage) {
   };
   const getScratchSurface = () => caches.scratchSurface.getValue([], createScratchSurface);
 
-  function getLabelBox(): Rect {
-    const { width, height } = subject.rect;
-    const labelWidth = Math.max(width, MIN_LABEL_WIDTH);
-    const y = height - Math.min(LABEL_OVERLAP, height / 6);
-    return { x: (width - labelWidth) / 2, y, width: labelWidth, height: LABEL_HEIGHT };
-  }
-
   function getText(style: StickerStyle, frame: InstantFrame | null, fonts: TextFonts | null) {
     const text = getVisibleText(style);
     if (!text) return null;
@@ -68,7 +59,7 @@ export function createSceneBuilder(cutout: SkImage) {
       text,
       fonts,
       color: !frame && isDarkColor(style.outlineColor) ? LIGHT_INK : DARK_INK,
-      box: frame?.captionBox ?? getLabelBox(),
+      box: frame?.captionBox ?? layOutLabel(subject.getContour(getScratchSurface()), subject.rect),
       verticalAlignment: frame ? 0.5 : 0,
       maxFontSize: frame ? 0.75 * MAX_FONT_SIZE : MAX_FONT_SIZE,
     };

@@ -2,7 +2,8 @@ import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { limitSize } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { getImageSize, renderImage, resizeImage } from '../images';
-import { drawSticker, fitViewport } from './drawSticker';
+import { fitTransform } from './drawing';
+import { drawSticker } from './drawSticker';
 import { createSceneBuilder } from './scene';
 
 const PREVIEW_RECT = { x: 0, y: 0, width: 168, height: 168 };
@@ -19,7 +20,7 @@ export function createStylePreviews(cutout: SkImage) {
 
     renderPreview(style: StickerStyle): void {
       const scene = sceneBuilder.buildScene(style);
-      const viewport = fitViewport(scene.paintedBounds, PREVIEW_RECT);
+      const viewport = { ...fitTransform(scene.paintedBounds, PREVIEW_RECT), isGpuBacked: false };
       const image = renderImage(PREVIEW_RECT, (canvas) => drawSticker(canvas, scene, viewport));
       const uri = `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
       image.dispose();

@@ -17,8 +17,8 @@ import type { ScratchSurface } from './scratchSurface';
 /** The subject's longer side in style units, so that a style looks the same at every resolution. */
 export const SUBJECT_SIDE = 512;
 
-const FINE_SIGMA = 1.2;
-const COARSE_SIGMA = 3;
+const FINE_SIGMA = 1.5;
+const COARSE_SIGMA = 3.4;
 const CONTOUR_OPTIONS = { threshold: 0.45, minHoleArea: 0 };
 
 /** A cutout in style units, with what styles derive from it, each computed on first use. */

@@ -10,8 +10,9 @@ import {
 } from '@shopify/react-native-skia';
 import type { Rect } from '@/domain/geometry';
 import { getPathBounds } from './dieCut';
-import { drawTransformed } from './drawing';
+import { createPaint, drawTransformed } from './drawing';
 import { inflateRect } from './rects';
+import { runWithResources } from './resources';
 import type { ScratchSurface } from './scratchSurface';
 
 /** Text is shaped at this size and then scaled to its box. */
@@ -22,6 +23,8 @@ const MAX_LINE_COUNT = 3;
 const MAX_WORD_WIDTH = 12 * LAYOUT_FONT_SIZE;
 /** Another line must enlarge the text by at least this factor. */
 const MIN_LINE_GAIN = 1.25;
+const CONNECTOR_HEIGHT = 0.45 * LAYOUT_FONT_SIZE;
+const CONNECTOR_INSET = 0.25 * LAYOUT_FONT_SIZE;
 const UNLIMITED_WIDTH = 100_000;
 const GLYPH_TRACE_OPTIONS = { threshold: 0.25, minHoleArea: Infinity };
 /** Matches text whose first letter is in the Hebrew or Arabic blocks. */
@@ -44,7 +47,7 @@ export interface TextRequest {
 }
 
 export interface TextBlock {
-  /** The outer boundary of the glyphs, emoji included. */
+  /** The outer boundary of the text, emoji included. */
   contour: SkPath;
   fontSize: number;
   draw(canvas: SkCanvas): void;
@@ -91,6 +94,25 @@ function breakLines(paragraph: SkParagraph, { box, maxFontSize }: TextRequest): 
   paragraph.layout(best.width);
 }
 
+/** Paints bars along and between the lines, so that words and lines share one plate. */
+function paintConnectors(canvas: SkCanvas, paragraph: SkParagraph): void {
+  const bars = paragraph.getLineMetrics().map(({ left, width, baseline }) => ({
+    x: left + CONNECTOR_INSET,
+    y: baseline - CONNECTOR_HEIGHT,
+    width: Math.max(0, width - 2 * CONNECTOR_INSET),
+    height: CONNECTOR_HEIGHT,
+  }));
+  const bridges = bars.slice(1).map((bar, index) => {
+    const barAbove = bars[index];
+    const narrowerBar = bar.width < barAbove.width ? bar : barAbove;
+    return { ...narrowerBar, y: barAbove.y, height: bar.y - barAbove.y };
+  });
+  runWithResources((track) => {
+    const paint = createPaint(track);
+    [...bars, ...bridges].forEach((rect) => canvas.drawRect(rect, paint));
+  });
+}
+
 /** Fits the text by its painted pixels, because swashes and emoji exceed the font's metrics. */
 export function layOutText(scratchSurface: ScratchSurface, request: TextRequest): TextBlock {
   const { box, verticalAlignment, maxFontSize } = request;
@@ -117,7 +139,10 @@ export function layOutText(scratchSurface: ScratchSurface, request: TextRequest)
     scale,
   };
   const draw = (canvas: SkCanvas) => drawTransformed(canvas, transform, () => paintGlyphs(canvas));
-  const contour = scratchSurface.traceShape(box, GLYPH_TRACE_OPTIONS, draw);
+  const contour = scratchSurface.traceShape(box, GLYPH_TRACE_OPTIONS, (canvas) => {
+    draw(canvas);
+    drawTransformed(canvas, transform, () => paintConnectors(canvas, paragraph));
+  });
 
   return {
     contour,

@@ -84,7 +84,8 @@ export function PreviewStage({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stage: { flex: 1, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  // Darker than the default board, so that a white outline shows.
+  stage: { backgroundColor: colors.border, flex: 1, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
   preview: { flex: 1 },
   badge: {
     position: 'absolute',

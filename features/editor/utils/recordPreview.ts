@@ -3,7 +3,8 @@ import { PixelRatio } from 'react-native';
 import type { Size } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
-import { drawSticker, fitViewport } from '@/imaging/rendering/drawSticker';
+import { fitTransform } from '@/imaging/rendering/drawing';
+import { drawSticker } from '@/imaging/rendering/drawSticker';
 import { inflateRect, scaleRect } from '@/imaging/rendering/rects';
 import type { SceneBuilder } from '@/imaging/rendering/scene';
 import type { TextFonts } from '@/imaging/rendering/text';
@@ -27,14 +28,15 @@ export function recordPreview(
   const styledScene = sceneBuilder.buildScene(style, fonts);
   const pixelRatio = PixelRatio.get();
   const viewRect = { x: 0, y: 0, ...size };
-  const viewport = fitViewport(
+  const transform = fitTransform(
     inflateRect(styledScene.contentBounds, STYLE_MARGIN),
     scaleRect(viewRect, pixelRatio),
   );
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording(viewRect);
   canvas.scale(1 / pixelRatio, 1 / pixelRatio);
-  drawSticker(canvas, isComparing ? sceneBuilder.buildScene(DEFAULT_STYLE) : styledScene, viewport);
+  const scene = isComparing ? sceneBuilder.buildScene(DEFAULT_STYLE) : styledScene;
+  drawSticker(canvas, scene, { ...transform, isGpuBacked: true });
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
