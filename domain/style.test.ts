@@ -1,5 +1,11 @@
 import { FILTER_IDS, isFreeFilter } from './filterTiers';
-import { areStylesEqual, DEFAULT_STYLE, hasProStyling, normalizeStyle, removeProStyling } from './style';
+import {
+  areStylesEqual,
+  DEFAULT_STYLE,
+  hasProStyling,
+  normalizeStyle,
+  removeProStyling,
+} from './style';
 
 const buildStyle = (fields) => ({ ...DEFAULT_STYLE, ...fields });
 

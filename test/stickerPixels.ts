@@ -1,10 +1,17 @@
-import { Skia, TileMode, type SkCanvas, type SkImage, type SkPaint } from '@shopify/react-native-skia';
+import {
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+} from '@shopify/react-native-skia';
 import { PNG } from 'pngjs';
 import type { StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { renderImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
+import './setupSkia';
 import { createTestFonts } from './testFonts';
 
 export interface TestSubject {
@@ -22,7 +29,8 @@ export function drawSquareImage(
 ): SkImage {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
-  if (sigma > 0) paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null));
+  if (sigma > 0)
+    paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null));
   return renderImage({ width: side, height: side }, (canvas) => {
     canvas.clear(Skia.Color(background));
     draw(canvas, paint);
@@ -71,7 +79,10 @@ export function decodePixels(pngBytes: Uint8Array) {
   };
 }
 
-export async function renderTestSticker({ photo, mask }: TestSubject, fields: Partial<StickerStyle> = {}) {
+export async function renderTestSticker(
+  { photo, mask }: TestSubject,
+  fields: Partial<StickerStyle> = {},
+) {
   const style = { ...DEFAULT_STYLE, ...fields };
   return renderSticker(photo, mask, style, await loadTextFonts(fontService, style));
 }

@@ -22,7 +22,14 @@ test('a contour passes between pixel centers in proportion to their alpha', () =
 });
 
 test('simplifying keeps the corners and drops the points between them', () => {
-  const points = [[0, 0], [5, 0.01], [10, 0], [10, 10], [5, 10], [0, 10]].map(([x, y]) => ({ x, y }));
+  const points = [
+    [0, 0],
+    [5, 0.01],
+    [10, 0],
+    [10, 10],
+    [5, 10],
+    [0, 10],
+  ].map(([x, y]) => ({ x, y }));
 
   expect(simplifyContour(points, 0.1)).toEqual([points[0], points[2], points[3], points[5]]);
 });

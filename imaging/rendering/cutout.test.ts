@@ -1,4 +1,10 @@
-import { createFlatImage, decodePixels, drawSquareImage, renderPixels, renderTestSticker } from '@/test/stickerPixels';
+import {
+  createFlatImage,
+  decodePixels,
+  drawSquareImage,
+  renderPixels,
+  renderTestSticker,
+} from '@/test/stickerPixels';
 
 const SIDE = 320;
 
@@ -19,14 +25,19 @@ function getMaximum(pixels, getValue) {
 test.each([
   ['matches the photo', 1.5, 1.5],
   ['is softer than the photo', 0, 4],
-])('white fur on green has no green rim on black when the mask %s', async (_name, photoSigma, maskSigma) => {
-  const { pixels } = await renderPixels({
-    photo: drawSquareImage(SIDE, drawFur, { background: '#00FF00', sigma: photoSigma }),
-    mask: drawSquareImage(SIDE, drawFur, { sigma: maskSigma }),
-  });
+])(
+  'white fur on green has no green rim on black when the mask %s',
+  async (_name, photoSigma, maskSigma) => {
+    const { pixels } = await renderPixels({
+      photo: drawSquareImage(SIDE, drawFur, { background: '#00FF00', sigma: photoSigma }),
+      mask: drawSquareImage(SIDE, drawFur, { sigma: maskSigma }),
+    });
 
-  expect(getMaximum(pixels, ({ red, green, alpha }) => ((green - red) * alpha) / 255)).toBeLessThan(8);
-});
+    expect(
+      getMaximum(pixels, ({ red, green, alpha }) => ((green - red) * alpha) / 255),
+    ).toBeLessThan(8);
+  },
+);
 
 test('a white subject with a soft edge has no dark rim in its thumbnail on white', async () => {
   const { thumbnailBytes } = await renderTestSticker({

@@ -1,4 +1,9 @@
-import { createDiscSubject, createFlatImage, drawSquareImage, renderPixels } from '@/test/stickerPixels';
+import {
+  createDiscSubject,
+  createFlatImage,
+  drawSquareImage,
+  renderPixels,
+} from '@/test/stickerPixels';
 import { readAlpha } from '../alpha';
 import { resizeImage } from '../images';
 import { createCutout } from './cutout';
@@ -21,7 +26,9 @@ function measureRadii(image) {
 }
 
 test('a 256 pixel disc mask enlarged to 2048 gets an outline of even width', () => {
-  const smallMask = drawSquareImage(256, (canvas, paint) => canvas.drawCircle(128, 128, 100, paint));
+  const smallMask = drawSquareImage(256, (canvas, paint) =>
+    canvas.drawCircle(128, 128, 100, paint),
+  );
   const mask = resizeImage(smallMask, { width: 2048, height: 2048 });
   const sceneBuilder = createSceneBuilder(createCutout(createFlatImage(2048, 'red'), mask));
   const scene = sceneBuilder.buildScene({ ...DEFAULT_STYLE, outlineWidth: 12 });
@@ -33,18 +40,24 @@ test('a 256 pixel disc mask enlarged to 2048 gets an outline of even width', () 
   expect(Math.max(...widths)).toBeLessThan(expectedWidth + 2.5);
 });
 
-test.each([1, 8, 20])('an outline of %d units adds as many pixels around a 512 pixel subject', async (outlineWidth) => {
-  const { pixels } = await renderPixels(createDiscSubject(512), { outlineWidth });
+test.each([1, 8, 20])(
+  'an outline of %d units adds as many pixels around a 512 pixel subject',
+  async (outlineWidth) => {
+    const { pixels } = await renderPixels(createDiscSubject(512), { outlineWidth });
 
-  const area = pixels.reduce((sum, { alpha }) => sum + alpha / 255, 0);
+    const area = pixels.reduce((sum, { alpha }) => sum + alpha / 255, 0);
 
-  expect(Math.abs(Math.sqrt(area / Math.PI) - 256 - outlineWidth)).toBeLessThan(0.6);
-});
+    expect(Math.abs(Math.sqrt(area / Math.PI) - 256 - outlineWidth)).toBeLessThan(0.6);
+  },
+);
 
 test('the outline has its color and round corners', async () => {
   const square = createFlatImage(256, 'red');
 
-  const { getPixel } = await renderPixels({ photo: square, mask: square }, { outlineWidth: 20, outlineColor: '#0000FF' });
+  const { getPixel } = await renderPixels(
+    { photo: square, mask: square },
+    { outlineWidth: 20, outlineColor: '#0000FF' },
+  );
 
   expect(getPixel(20, 150)).toMatchObject({ red: 0, blue: 255, alpha: 255 });
   expect(getPixel(18, 18).alpha).toBe(0);
@@ -63,7 +76,10 @@ test.each([
     canvas.drawDRRect(getDisc(128), getDisc(holeRadius), paint);
   });
 
-  const { width, height, getPixel } = await renderPixels({ photo: createFlatImage(256, 'red'), mask }, { outlineWidth: 20 });
+  const { width, height, getPixel } = await renderPixels(
+    { photo: createFlatImage(256, 'red'), mask },
+    { outlineWidth: 20 },
+  );
 
   expect(getPixel(width / 2, height / 2).alpha).toBe(expectedAlpha);
 });

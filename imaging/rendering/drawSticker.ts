@@ -44,7 +44,12 @@ function getShaderScale({ scale, isGpuBacked }: Viewport, maxScale: number): num
 }
 
 /** Returns `shader` evaluated within `bounds` at `scale` pixels per style unit. */
-function resampleShader({ viewport, track }: DrawContext, shader: SkShader, bounds: Rect, scale: number) {
+function resampleShader(
+  { viewport, track }: DrawContext,
+  shader: SkShader,
+  bounds: Rect,
+  scale: number,
+) {
   if (scale === viewport.scale) return shader;
   const pixelRect = inflateRect(roundOutRect(scaleRect(bounds, scale)), 2);
   const image = renderImage(pixelRect, (canvas) =>

@@ -11,13 +11,21 @@ const STYLES = [
 ];
 
 const subject = {
-  photo: resizeImage(decodeImage(readFileSync('dev/samples/parrot.jpg')), { width: SIDE, height: SIDE }),
-  mask: drawSquareImage(SIDE, (canvas, paint) => canvas.drawCircle(48, 48, 38, paint), { sigma: 2 }),
+  photo: resizeImage(decodeImage(readFileSync('dev/samples/parrot.jpg')), {
+    width: SIDE,
+    height: SIDE,
+  }),
+  mask: drawSquareImage(SIDE, (canvas, paint) => canvas.drawCircle(48, 48, 38, paint), {
+    sigma: 2,
+  }),
 };
 
 /** Returns the mean absolute difference of two images' bytes. */
 function getDifference(first, second) {
-  const total = first.data.reduce((sum, value, index) => sum + Math.abs(value - second.data[index]), 0);
+  const total = first.data.reduce(
+    (sum, value, index) => sum + Math.abs(value - second.data[index]),
+    0,
+  );
   return total / first.data.length;
 }
 

@@ -1,5 +1,12 @@
 import { DEFAULT_STYLE, MAX_SHADOW_OFFSET } from '@/domain/style';
-import { createDiscSubject, createFlatImage, decodePixels, drawSquareImage, renderPixels, renderTestSticker } from '@/test/stickerPixels';
+import {
+  createDiscSubject,
+  createFlatImage,
+  decodePixels,
+  drawSquareImage,
+  renderPixels,
+  renderTestSticker,
+} from '@/test/stickerPixels';
 import { encodePng, renderImage } from '../images';
 import { createCutout } from './cutout';
 import { drawSticker } from './drawSticker';
@@ -20,7 +27,9 @@ function createRectSubject(side, rect) {
 }
 
 test('a plain sticker is the mask bounds plus 16 pixels', async () => {
-  const sticker = await renderPixels(createRectSubject(100, { x: 10, y: 30, width: 50, height: 20 }));
+  const sticker = await renderPixels(
+    createRectSubject(100, { x: 10, y: 30, width: 50, height: 20 }),
+  );
 
   expect([sticker.width, sticker.height, sticker.getMargin()]).toEqual([82, 52, 16]);
   expect(sticker.getPixel(16, 16)).toMatchObject({ red: 255, green: 0, blue: 0, alpha: 255 });
@@ -29,7 +38,9 @@ test('a plain sticker is the mask bounds plus 16 pixels', async () => {
 test('a plain sticker has the pixels that the preview draws', async () => {
   const subject = createDiscSubject(100);
   const saved = await renderPixels(subject);
-  const scene = createSceneBuilder(createCutout(subject.photo, subject.mask)).buildScene(DEFAULT_STYLE);
+  const scene = createSceneBuilder(createCutout(subject.photo, subject.mask)).buildScene(
+    DEFAULT_STYLE,
+  );
   const viewport = { x: 16, y: 16, scale: scene.subject.pixelsPerUnit, isGpuBacked: true };
 
   const preview = renderImage(saved, (canvas) => drawSticker(canvas, scene, viewport));
@@ -38,13 +49,18 @@ test('a plain sticker has the pixels that the preview draws', async () => {
 });
 
 test('the thumbnail is 256 pixels on its longer side', async () => {
-  const sticker = await renderTestSticker(createRectSubject(500, { x: 0, y: 0, width: 480, height: 224 }));
+  const sticker = await renderTestSticker(
+    createRectSubject(500, { x: 0, y: 0, width: 480, height: 224 }),
+  );
 
   expect(decodePixels(sticker.thumbnailBytes)).toMatchObject({ width: 256, height: 128 });
 });
 
 describe.each([
-  ['a subject that touches every photo edge', () => createRectSubject(200, { x: 0, y: 0, width: 200, height: 200 })],
+  [
+    'a subject that touches every photo edge',
+    () => createRectSubject(200, { x: 0, y: 0, width: 200, height: 200 }),
+  ],
   ['a 1 pixel mask', () => createRectSubject(64, { x: 63, y: 0, width: 1, height: 1 })],
   ['a 1 pixel line', () => createRectSubject(300, { x: 0, y: 9, width: 300, height: 1 })],
 ])('%s', (_name, createSubject) => {
@@ -86,7 +102,10 @@ test('the shadow is no darker than its opacity', async () => {
 test('a shadow offset beyond the sliders is limited to their range', async () => {
   const subject = createDiscSubject();
 
-  const sticker = await renderTestSticker(subject, { ...LARGEST_STYLE, shadowOffset: { x: 1e9, y: -1e9 } });
+  const sticker = await renderTestSticker(subject, {
+    ...LARGEST_STYLE,
+    shadowOffset: { x: 1e9, y: -1e9 },
+  });
 
   expect(sticker).toEqual(await renderTestSticker(subject, LARGEST_STYLE));
 });

@@ -43,13 +43,16 @@ test.each([
   ['ideographs', '你好', '好你'],
   ['Hangul', '안녕', '녕안'],
   ['Hebrew letters', 'של', 'לש'],
-])('%s are drawn as distinct glyphs, not as replacement boxes', async (_name, text, reversedText) => {
-  const [first, second] = await Promise.all(
-    [text, reversedText].map((value) => renderTestSticker(subject, { text: value })),
-  );
+])(
+  '%s are drawn as distinct glyphs, not as replacement boxes',
+  async (_name, text, reversedText) => {
+    const [first, second] = await Promise.all(
+      [text, reversedText].map((value) => renderTestSticker(subject, { text: value })),
+    );
 
-  expect(Buffer.from(first.pngBytes).equals(second.pngBytes)).toBe(false);
-});
+    expect(Buffer.from(first.pngBytes).equals(second.pngBytes)).toBe(false);
+  },
+);
 
 test('an emoji keeps its colors', async () => {
   const { pixels } = await renderPixels(subject, { text: '💙' });
@@ -81,10 +84,15 @@ test('a font from a newer version is drawn as the default one', async () => {
 });
 
 test('the outline surrounds the text and joins it to the subject', async () => {
-  const { width, height, getPixel, getMargin, pixels } = await renderPixels(subject, { text: 'HIH', outlineWidth: 20 });
+  const { width, height, getPixel, getMargin, pixels } = await renderPixels(subject, {
+    text: 'HIH',
+    outlineWidth: 20,
+  });
   const lastInkRow = pixels.findLast(isInk).y;
 
-  const centerColumn = Array.from({ length: lastInkRow - 20 }, (_, y) => getPixel(width / 2, y + 20));
+  const centerColumn = Array.from({ length: lastInkRow - 20 }, (_, y) =>
+    getPixel(width / 2, y + 20),
+  );
 
   expect(centerColumn.every(({ alpha }) => alpha === 255)).toBe(true);
   expect(Math.abs(height - 16 - lastInkRow - 20)).toBeLessThanOrEqual(3);

@@ -85,7 +85,12 @@ export function PreviewStage({
 
 const useStyles = createThemedStyles((colors) => ({
   // Darker than the default board, so that a white outline shows.
-  stage: { backgroundColor: colors.border, flex: 1, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  stage: {
+    backgroundColor: colors.border,
+    flex: 1,
+    marginHorizontal: SPACING.md,
+    marginBottom: SPACING.sm,
+  },
   preview: { flex: 1 },
   badge: {
     position: 'absolute',

@@ -1,0 +1,66 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDraftDirectory } from '@/domain/draft';
+import type { RecordChanges, StickerStyle } from '@/domain/records';
+import { DEFAULT_STYLE } from '@/domain/style';
+import { encodePng } from '@/imaging/images';
+import { createEditDraft } from '@/services/photos/draftFiles';
+import { getStores } from '@/stores/appStores';
+import type { TestServices } from './createTestServices';
+import { drawRectImage, importTestPhoto } from './cutoutFixtures';
+import { pressButton } from './pressButton';
+import { loadTestApp, renderScreen } from './renderScreen';
+import { loadAppWithSticker } from './savedSticker';
+
+/** The size of the plain sticker of `openNewStickerEditor`. */
+export const PLAIN_SIZE = { width: 132, height: 82 };
+
+/** Shows the Editor above the shelf with the stored draft, and waits until it can save. */
+export async function openEditor(services: TestServices) {
+  const stores = getStores(services);
+  const { getRouteName, navigationRef } = await renderScreen(services, 'Editor');
+  await screen.findByRole('button', { name: 'Save sticker', disabled: false });
+  return {
+    services,
+    stores,
+    navigationRef,
+    getDraft: () => stores.draft.getState().draft,
+    listStickers: () => [...stores.library.getState().library.stickers.values()],
+    waitForRoute: (name: string) => waitFor(() => expect(getRouteName()).toBe(name)),
+  };
+}
+
+export async function openNewStickerEditor(
+  style: Partial<StickerStyle> = {},
+  records: RecordChanges = {},
+) {
+  const { services, stores } = await loadTestApp(records);
+  const draft = await importTestPhoto(services);
+  const maskPath = `${getDraftDirectory(draft.id)}/mask.png`;
+  const mask = drawRectImage({ x: 50, y: 25, width: 100, height: 50 });
+  await services.documentFiles.writeBytes(maskPath, encodePng(mask));
+  await stores.draft.startDraft({
+    ...draft,
+    maskPath,
+    step: 'editor',
+    style: { ...DEFAULT_STYLE, ...style },
+  });
+  return openEditor(services);
+}
+
+export async function openSavedStickerEditor(style: Partial<StickerStyle> | null = null) {
+  const { services, stores, sticker, sourcePhoto } = await loadAppWithSticker({
+    style: style && { ...DEFAULT_STYLE, ...style },
+  });
+  await stores.draft.startDraft(await createEditDraft(services, sticker, sourcePhoto));
+  return { ...(await openEditor(services)), sticker };
+}
+
+export async function pressOption(role: 'tab' | 'radio', name: string | RegExp) {
+  const option = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(option));
+}
+
+export async function saveToCurrentCamera() {
+  await pressButton('Save sticker');
+  await pressButton('Save');
+}
