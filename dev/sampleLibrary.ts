@@ -7,7 +7,7 @@ import { seedLibrary } from './seedLibrary';
 
 const SUMMER_TRIP = 'Summer trip';
 const ANIMALS = 'Animals';
-const DIE_CUT_STYLE: Partial<StickerStyle> = { outlineWidth: 12 };
+const DIE_CUT_STYLE: Partial<StickerStyle> = { outlineWidth: 18 };
 
 interface SampleSticker {
   subject: SampleName;
@@ -50,12 +50,13 @@ export async function loadSampleLibrary(services: AppServices): Promise<void> {
   const now = Date.now();
   const seededCameras = await seedLibrary(
     services,
-    SAMPLE_CAMERAS.map(({ name, stickers }) => ({
+    SAMPLE_CAMERAS.map(({ name, stickers }, cameraIndex) => ({
       name,
       stickers: stickers.map(({ subject, style, ageDays }, index) => ({
         subject,
         style,
-        createdAt: subDays(now, ageDays).getTime() - index,
+        // Distinct times give the grid the same order on every load.
+        createdAt: subDays(now, ageDays).getTime() - (index * SAMPLE_CAMERAS.length + cameraIndex),
       })),
     })),
   );

@@ -55,7 +55,7 @@ test('a collection is shared as a transparent A4 page', async ({ page }) => {
   expect(fileName).toBe('Red dots.png');
   expect([png.width, png.height]).toEqual([2480, 3508]);
   expect(getCornerAlphas(png)).toEqual([0, 0, 0, 0]);
-  const firstRowCenters = [390, 957, 1523].map((x) => getPixel(png, x, 340));
+  const firstRowCenters = [390, 957, 1523].map((x) => getPixel(png, x, 622));
   expect(firstRowCenters).toEqual([
     [255, 0, 0, 255],
     [255, 0, 0, 255],

@@ -102,6 +102,6 @@ export function SelectionActions({ selection, stickers, collection }: SelectionA
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
+  panel: { position: 'absolute', bottom: 0, flexDirection: 'row', paddingHorizontal: SPACING.sm },
   button: { flex: 1 },
 });

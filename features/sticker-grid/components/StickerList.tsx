@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants';
+import { SPACING } from '@/constants';
 import type { Sticker } from '@/domain/records';
 import { useToday } from '../hooks/useToday';
 import { createGridRows, type GridRow } from '../utils/gridRows';
@@ -11,8 +11,8 @@ import { StickerCell, type StickerCellActions } from './StickerCell';
 
 const MIN_COLUMN_COUNT = 3;
 const MIN_TABLET_COLUMN_WIDTH = 130;
-/** Lets the last row scroll clear of the floating "Select" button. */
-const END_PADDING = MIN_TOUCH_SIZE + SPACING.xl;
+/** Lets the last row scroll clear of the "Select" button and the selection's action panel. */
+const END_PADDING = 112;
 
 export interface StickerListProps extends StickerCellActions {
   /** Newest first. */
