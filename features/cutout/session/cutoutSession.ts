@@ -7,12 +7,10 @@ import { encodePng, getImageSize } from '@/imaging/images';
 import { createPortableSegmenter, type BrushStroke } from '@/imaging/segmentation';
 import type { AppServices } from '@/services/AppServices';
 import { createTaskQueue } from '@/stores/taskQueue';
-import { composeMask, type ComposedMask } from './composeMask';
+import { getPointBounds, getRectBounds } from '../utils/rects';
 import type { CutoutHistory } from './historyFormat';
 import type { HistoryStorage } from './historyStorage';
 import {
-  getPointBounds,
-  getRectBounds,
   listStrokes,
   listSubjects,
   type Layer,
@@ -20,8 +18,9 @@ import {
   type StrokeLayer,
   type SubjectLayer,
 } from './layers';
+import { createMaskComposer } from './maskComposer';
 import { encodeMaskDifference } from './maskDifference';
-import { estimateMaskBounds, isPointCovered, renderThumbnailUri } from './maskQueries';
+import { renderThumbnailUri } from './subjectThumbnail';
 
 const ANTI_ALIASING_MARGIN = 1;
 /** A segmenter's bounds can leave out the faintest pixels of a soft edge. */
@@ -65,21 +64,22 @@ export function createCutoutSession({
 }: SessionOptions) {
   const photoSize = getImageSize(photo);
   const segmenter = createPortableSegmenter(photo);
+  const composer = createMaskComposer(photoSize, storage.getImage);
   const enqueueTask = createTaskQueue();
   /** Oldest first. A canvas draws a mask for some time after the state has replaced it. */
   const undisposedMasks: SkImage[] = [];
   let isClosed = false;
 
   const store = createStore<CutoutState>(() => ({
-    ...renderMask(history.present, null),
+    ...renderMask(history.present),
     history,
     pendingStrokes: [],
   }));
 
-  function renderMask(layers: LayerList, previous: ComposedMask | null) {
-    const mask = composeMask(photoSize, layers, previous, storage.getImage);
+  function renderMask(layers: LayerList) {
+    const mask = composer.composeMask(layers);
     undisposedMasks.push(mask);
-    return { mask, maskBounds: estimateMaskBounds(mask) };
+    return { mask, maskBounds: composer.estimateBounds() };
   }
 
   function enqueueEdit(edit: (state: CutoutState) => Promise<void>): Promise<void> {
@@ -93,10 +93,9 @@ export function createCutoutSession({
   async function commitHistory(steps: History<LayerList>): Promise<void> {
     // The draft's directory may have been removed while the edit was waiting.
     if (isClosed) return;
-    const { history: previousHistory, mask } = store.getState();
-    const nextHistory = { ...previousHistory, ...steps };
+    const nextHistory = { ...store.getState().history, ...steps };
     store.setState({
-      ...renderMask(steps.present, { layers: previousHistory.present, image: mask }),
+      ...renderMask(steps.present),
       history: nextHistory,
       pendingStrokes: listOtherPendingStrokes(steps.present.at(-1)?.id),
     });
@@ -111,7 +110,7 @@ export function createCutoutSession({
   async function createSnappedLayer(id: string, stroke: BrushStroke): Promise<StrokeLayer> {
     const { mask, history: current } = store.getState();
     const snappedMask = await segmenter.snapStroke(mask, stroke, listStrokes(current.present));
-    const difference = encodeMaskDifference(mask, snappedMask, stroke);
+    const difference = encodeMaskDifference(composer.pixels, snappedMask, stroke);
     snappedMask.dispose();
     const imagePath = storage.createImagePath();
     storage.addImage(imagePath, difference.pngBytes);
@@ -130,7 +129,7 @@ export function createCutoutSession({
 
     /** Adds the subject at `point`, unless the mask already covers that point. */
     async selectSubject(point: Point): Promise<'selected' | 'noSubject' | 'closed'> {
-      if (isPointCovered(store.getState().mask, point)) return 'selected';
+      if (composer.isPointCovered(point)) return 'selected';
       const subject = await services.segmentation.segmentSubject(photoUri, point);
       if (isClosed) return 'closed';
       if (!subject) return 'noSubject';
@@ -185,8 +184,8 @@ export function createCutoutSession({
         await onWritten(maskPath);
       }),
 
-    renderThumbnailUri: ({ imagePath }: SubjectLayer): string =>
-      renderThumbnailUri(photo, storage.getImage(imagePath)),
+    renderThumbnailUri: ({ imagePath, bounds }: SubjectLayer): string =>
+      renderThumbnailUri(photo, storage.getImage(imagePath), bounds),
 
     /** The canvas calls this once it draws `mask`, and therefore none of the older ones. */
     disposeOlderMasks(mask: SkImage): void {

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Point, Rect } from '@/domain/geometry';
 import type { BrushStroke } from '@/imaging/segmentation';
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -52,22 +51,4 @@ export function listStrokes(layers: LayerList): BrushStroke[] {
 export function listChangedLayers(first: LayerList, second: LayerList): Layer[] {
   const [firstSet, secondSet] = [new Set(first), new Set(second)];
   return [...first, ...second].filter((layer) => firstSet.has(layer) !== secondSet.has(layer));
-}
-
-/** Returns the integer rectangle that contains `points` and `margin` pixels around each. */
-export function getPointBounds(points: readonly Point[], margin: number): Rect {
-  const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const x = Math.floor(Math.min(...xValues) - margin);
-  const y = Math.floor(Math.min(...yValues) - margin);
-  const width = Math.ceil(Math.max(...xValues) + margin) - x;
-  const height = Math.ceil(Math.max(...yValues) + margin) - y;
-  return { x, y, width, height };
-}
-
-export function getRectBounds(rects: readonly Rect[], margin = 0): Rect {
-  const corners = rects.flatMap(({ x, y, width, height }) => [
-    { x, y },
-    { x: x + width, y: y + height },
-  ]);
-  return getPointBounds(corners, margin);
 }

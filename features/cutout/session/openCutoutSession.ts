@@ -1,5 +1,6 @@
 import type { Draft } from '@/domain/draft';
 import { createHistory } from '@/domain/history';
+import { findAlphaBounds } from '@/imaging/alpha';
 import { decodeImage } from '@/imaging/images';
 import { createCutoutSession, type CutoutSession, type SessionServices } from './cutoutSession';
 import type { CutoutHistory } from './historyFormat';
@@ -9,18 +10,16 @@ import type { LayerList } from './layers';
 /** The layer ID of `Draft.initialMaskPath`. */
 export const INITIAL_SUBJECT_ID = 'initial';
 
-type CutoutSource = Pick<Draft, 'id' | 'workingPath' | 'workingSize' | 'initialMaskPath'>;
+type CutoutSource = Pick<Draft, 'id' | 'workingPath' | 'initialMaskPath'>;
 
 async function createInitialHistory(
   draft: CutoutSource,
   storage: HistoryStorage,
 ): Promise<CutoutHistory> {
   const imagePath = draft.initialMaskPath;
-  if (imagePath) await storage.loadImage(imagePath);
-  const bounds = { x: 0, y: 0, ...draft.workingSize };
-  const layers: LayerList = imagePath
-    ? [{ kind: 'subject', id: INITIAL_SUBJECT_ID, bounds, imagePath }]
-    : [];
+  const bounds = imagePath && findAlphaBounds(await storage.loadImage(imagePath));
+  const layers: LayerList =
+    imagePath && bounds ? [{ kind: 'subject', id: INITIAL_SUBJECT_ID, bounds, imagePath }] : [];
   return { ...createHistory(layers), applied: layers };
 }
 
