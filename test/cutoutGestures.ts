@@ -13,7 +13,7 @@ export async function layOutStage() {
 
 /** `fireGestureHandler` sends no touch events, so this calls the gesture's callback itself. */
 async function sendGestureEvent(testId: string, callbackName: string, event: object = {}) {
-  const gesture = getByGestureTestId(testId) as {
+  const gesture = getByGestureTestId(testId) as unknown as {
     config: { enabled?: boolean };
     handlers: Record<string, (event: object) => void>;
   };
