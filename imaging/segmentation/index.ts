@@ -1,22 +1,16 @@
-import {
-  AlphaType,
-  BlendMode,
-  ColorType,
-  PaintStyle,
-  Skia,
-  StrokeCap,
-  type SkImage,
-} from '@shopify/react-native-skia';
-import { limitSize, type Point } from '@/domain/geometry';
-import { getImageSize, renderImage, resizeImage } from '../images';
-import { findSalientRegion } from './saliency';
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Point } from '@/domain/geometry';
+import { renderImage } from '../images';
+import { analyzePhoto, type Analysis } from './analysis';
+import { extendStroke } from './extendStroke';
+import { selectSubject } from './selectSubject';
+import { drawMatte } from './skia/matte';
+import { createMaskSource, createPhotoSource } from './skia/pixelSources';
+import { drawStrokeExtension } from './skia/strokeLayer';
+import type { BrushStroke } from './strokes';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** A brush stroke in photo pixels. A single point is a dot. */
-export interface BrushStroke {
-  mode: 'keep' | 'erase';
-  points: Point[];
-  radius: number;
-}
+export type { BrushStroke };
 
 /** Segments one photo, and caches its analysis between calls. The caller disposes each mask. */
 export interface PortableSegmenter {
@@ -37,37 +31,30 @@ export interface PortableSegmenter {
 
 /** The caller keeps ownership of `photo`, which must outlive the segmenter. */
 export function createPortableSegmenter(photo: SkImage): PortableSegmenter {
-  const photoSize = getImageSize(photo);
-  const size = limitSize(photoSize, 200);
-  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const source = createPhotoSource(photo);
+  let analysis: Promise<Analysis> | null = null;
+  const getAnalysis = () => (analysis ??= analyzePhoto(source));
+
   return {
     async segmentSubject(point) {
-      const smallPhoto = resizeImage(photo, size);
-      const pixels = smallPhoto.readPixels(0, 0, info) as Uint8Array;
-      smallPhoto.dispose();
-      const scale = size.width / photoSize.width;
-      const seed = Math.floor(point.y * scale) * size.width + Math.floor(point.x * scale);
-      const region = findSalientRegion(pixels, size, seed);
-      if (!region) return null;
-      const bytes = pixels.map((_, index) => region[index >> 2] * 255);
-      const smallMask = Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), size.width * 4);
-      return smallMask && resizeImage(smallMask, photoSize);
+      const labeling = await selectSubject(source, await getAnalysis(), point);
+      if (!labeling) return null;
+      await yieldToEventLoop();
+      return renderImage(source, (canvas) => drawMatte(canvas, photo, labeling));
     },
-    async snapStroke(mask, { mode, points, radius }) {
-      const paint = Skia.Paint();
-      paint.setColor(Skia.Color('white'));
-      paint.setStyle(PaintStyle.Stroke);
-      paint.setStrokeCap(StrokeCap.Round);
-      paint.setStrokeWidth(radius * 2);
-      paint.setBlendMode(mode === 'keep' ? BlendMode.SrcOver : BlendMode.DstOut);
-      return renderImage(photoSize, (canvas) => {
+
+    async snapStroke(mask, stroke, earlierStrokes) {
+      const request = { mask: createMaskSource(mask), stroke, earlierStrokes };
+      const extension = await extendStroke(source, await getAnalysis(), request);
+      await yieldToEventLoop();
+      return renderImage(source, (canvas) => {
         if (mask) canvas.drawImage(mask, 0, 0);
-        points.forEach((end, index) => {
-          const start = points[Math.max(0, index - 1)];
-          canvas.drawLine(start.x, start.y, end.x, end.y, paint);
-        });
+        if (extension) drawStrokeExtension(canvas, photo, extension, request);
       });
     },
-    dispose() {},
+
+    dispose() {
+      analysis = null;
+    },
   };
 }

@@ -1,0 +1,65 @@
+import type { Rect } from '@/domain/geometry';
+import type { Analysis } from './analysis';
+import { cutBoundary } from './boundaryCut';
+import { convertToLab } from './colorSpace';
+import { getLocalLogOdds } from './localColorModel';
+import { findSmallComponents } from './morphology';
+import {
+  createViewport,
+  getViewportScale,
+  type Labeling,
+  type PixelSource,
+  type Viewport,
+} from './viewport';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const DETAIL_PIXEL_COUNT = 60_000;
+/** How far the boundary may move, in pixels of the analysis. */
+const BAND_RADIUS = 3;
+const MAX_BAND_RADIUS = 10;
+/** The log odds in favor of the label that a pixel's region has. */
+const LABEL_PRIOR = 0.3;
+/** A component with a smaller share of the viewport is a speck or a pinhole. */
+const MIN_COMPONENT_SHARE = 0.004;
+
+export function createDetailViewport(rect: Rect): Viewport {
+  return createViewport(rect, DETAIL_PIXEL_COUNT, 1);
+}
+
+/** Returns how far the boundary of a set of regions may move, in pixels of `viewport`. */
+export function getBandRadius(analysis: Analysis, viewport: Viewport): number {
+  const magnification = getViewportScale(viewport) / getViewportScale(analysis.viewport);
+  return Math.min(MAX_BAND_RADIUS, Math.ceil(BAND_RADIUS * magnification));
+}
+
+interface Trimap {
+  /** The pixels that may change their label. */
+  freePixels: readonly number[];
+  /** The pixels that the user pointed at. Their component is never a speck. */
+  anchorPixels: readonly number[];
+  /** Returns extra log odds of label 1 at a free pixel. */
+  getPrior?: (pixel: number) => number;
+}
+
+/** Moves the boundary to the photo's edges, and removes specks and pinholes, in place. */
+export async function refineBoundary(
+  photo: PixelSource,
+  { viewport, labels }: Labeling,
+  { freePixels, anchorPixels, getPrior = () => 0 }: Trimap,
+): Promise<void> {
+  await yieldToEventLoop();
+  const image = convertToLab(photo.readPixels(viewport), viewport);
+  const logOdds = getLocalLogOdds(image, labels, freePixels);
+  for (let index = 0; index < freePixels.length; index++) {
+    const pixel = freePixels[index];
+    logOdds[index] += getPrior(pixel) + (labels[pixel] ? LABEL_PRIOR : -LABEL_PRIOR);
+  }
+  await yieldToEventLoop();
+  cutBoundary(image, labels, freePixels, logOdds);
+  const anchors = new Set(anchorPixels.filter((pixel) => labels[pixel]));
+  const minArea = MIN_COMPONENT_SHARE * labels.length;
+  for (const component of findSmallComponents(labels, viewport, freePixels, minArea)) {
+    if (component.some((pixel) => anchors.has(pixel))) continue;
+    for (const pixel of component) labels[pixel] ^= 1;
+  }
+}
