@@ -7,23 +7,23 @@ import { createSimulatedWorld, openSimulatedDevice } from '@/test/sync/simulatio
 import { openSyncDevice } from '@/test/sync/syncDevice';
 import { parseFileName } from './engine/cloudFormat';
 
-const RUN_COUNT = Number(process.env.SYNC_RUNS ?? 60);
+const RUN_COUNT = Number(process.env.SYNC_RUNS ?? 100);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 1000;
 const SETTLING_ROUND_COUNT = 4;
 const DAY_MS = 86_400_000;
 
 const STEP_WEIGHTS = {
-  addSticker: 8,
-  reusePhoto: 3,
-  editSticker: 8,
-  placeSticker: 6,
+  addSticker: 5,
+  reusePhoto: 2,
+  editSticker: 12,
+  placeSticker: 12,
   moveSticker: 4,
-  deleteSticker: 4,
+  deleteSticker: 2,
   toggleCollectionItem: 3,
   addCamera: 3,
-  renameCamera: 2,
-  deleteCamera: 3,
+  renameCamera: 3,
+  deleteCamera: 2,
   advanceSync: 20,
   finishSync: 20,
   syncManyRenames: 2,
@@ -37,7 +37,9 @@ const STEP_WEIGHTS = {
 
 const scenarioArbitrary = fc.record({
   idSeed: fc.integer({ min: 1, max: 2 ** 31 - 2 }),
-  clockSkews: fc.array(fc.constantFrom(0, -DAY_MS, DAY_MS, 5), { minLength: 3, maxLength: 3 }),
+  // Conflicts need stickers that the devices share.
+  sharedStickerCount: fc.nat(3),
+  clockSkews: fc.array(fc.constantFrom(0, 5, -DAY_MS, DAY_MS), { minLength: 3, maxLength: 3 }),
   steps: fc.array(
     fc.record({
       deviceIndex: fc.nat(2),
@@ -49,7 +51,7 @@ const scenarioArbitrary = fc.record({
       ),
       argument: fc.nat(255),
     }),
-    { maxLength: 80, size: 'max' },
+    { maxLength: 60, size: 'max' },
   ),
 });
 
@@ -109,14 +111,17 @@ async function expectConvergedDevice(world, device, referenceLibrary) {
   expect(contents.map(String)).toEqual(paths.map((path) => String(world.fileContents.get(path))));
 }
 
-async function expectScenarioToConverge({ idSeed, clockSkews, steps }) {
+async function expectScenarioToConverge({ idSeed, sharedStickerCount, clockSkews, steps }) {
   seedRandom(idSeed);
   const world = createSimulatedWorld();
   const devices = [];
   for (const skew of clockSkews) devices.push(await openSimulatedDevice(world, skew));
+  for (let index = 0; index < sharedStickerCount; index++) await devices[0].steps.addSticker(0);
+  for (const device of devices) await device.steps.finishSync();
 
   for (const { deviceIndex, name, argument } of steps) {
-    world.time += argument % 3;
+    // A mostly still clock makes equal `updatedAt` values common.
+    if (argument % 4 === 0) world.time++;
     await devices[deviceIndex].steps[name](argument);
     await expectUsableLibrary(devices[deviceIndex].getDevice());
   }
@@ -144,6 +149,7 @@ test(
     await fc.assert(fc.asyncProperty(scenarioArbitrary, expectScenarioToConverge), {
       numRuns: RUN_COUNT,
       seed: SEED,
+      unbiased: true,
     });
   },
   TIMEOUT_MS,
