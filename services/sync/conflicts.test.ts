@@ -133,6 +133,20 @@ test('a placement that wins over an image edit brings its images back', async ()
   expect(await hasImages(a, sticker)).toBe(true);
 });
 
+test('images that are deleted while their placement is uploaded return with the next sync', async () => {
+  const { a, b, sticker } = await openSyncedPair();
+  await a.store.editSticker(sticker.id, buildStickerContent());
+  await b.store.placeSticker(sticker.id, POSITION);
+  await b.service.pullChanges();
+  await a.syncChanges();
+  await b.service.pushChanges();
+
+  await syncInOrder(a, b, a);
+
+  expect(a.getSticker(sticker.id).placement).toMatchObject(POSITION);
+  expect(await hasImages(a, sticker)).toBe(true);
+});
+
 test('a winning placement whose images are lost takes those of the image edit', async () => {
   const { cloud, a, b, sticker } = await openSyncedPair();
   await a.store.editSticker(sticker.id, buildStickerContent());

@@ -1,137 +1,22 @@
-import { AppState } from 'react-native';
-import { selectCameras } from '@/domain/selectors';
-import { buildNewSticker } from '@/test/builders';
-import { createTestServices } from '@/test/createTestServices';
 import { expirePro, grantPro } from '@/test/entitlement';
-import { loadTestApp } from '@/test/renderScreen';
-import { EDIT_DEBOUNCE_MS, INITIAL_BACKOFF_MS } from './syncScheduler';
-
-const HOUR_MS = 3_600_000;
+import {
+  advanceTime,
+  HOUR_MS,
+  launchApp,
+  launchSyncedApp,
+  syncWithFault,
+} from '@/test/sync/syncApp';
+import { INITIAL_BACKOFF_MS } from './syncScheduler';
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  jest.mocked(AppState.addEventListener).mockClear();
 });
 
 afterEach(() => {
   jest.clearAllTimers();
   jest.useRealTimers();
   console.warn.mockRestore();
-});
-
-const advanceTime = (durationMs = 10) => jest.advanceTimersByTimeAsync(durationMs);
-
-async function launchApp(storage) {
-  const { services, stores, getLibrary } = await loadTestApp({}, createTestServices(storage));
-  const { simulation, cloudStore } = services.syncPlatform;
-  // Every sync starts with this call.
-  const accountSpy = jest.spyOn(cloudStore, 'getAccountId');
-  const connectivitySpy = jest.spyOn(services.syncPlatform, 'subscribeToConnectivity');
-  const stopSync = stores.sync.startSync();
-  return {
-    ...stores,
-    services,
-    stopSync,
-    accountSpy,
-    connectivitySpy,
-    simulateCloud: simulation.setState,
-    getStatus: () => stores.sync.getState().status,
-    listCloudFiles: (accountId = 'first-account') =>
-      [...services.storage.files.keys()].filter((uri) => uri.includes(`${accountId}/objects/`)),
-    async addSticker() {
-      const cameraId = selectCameras(getLibrary())[0].id;
-      const input = buildNewSticker(services.storage, { cameraId });
-      return (await stores.library.addSticker(input)).value;
-    },
-  };
-}
-
-async function launchSyncedApp() {
-  const app = await launchApp();
-  await grantPro(app.services);
-  const sticker = await app.addSticker();
-  await app.sync.enableSync();
-  await advanceTime();
-  app.accountSpy.mockClear();
-  return { ...app, sticker };
-}
-
-async function syncWithFault(app, fields) {
-  app.simulateCloud(fields);
-  app.sync.requestSync();
-  await advanceTime();
-}
-
-describe('triggers', () => {
-  test('with sync off, neither the cloud nor the connectivity is queried', async () => {
-    const app = await launchApp();
-    await grantPro(app.services);
-    await app.addSticker();
-
-    await advanceTime(HOUR_MS);
-
-    expect(app.accountSpy).not.toHaveBeenCalled();
-    expect(app.connectivitySpy).not.toHaveBeenCalled();
-  });
-
-  test('turning sync on uploads the library and records the time', async () => {
-    const app = await launchSyncedApp();
-
-    expect(app.sync.getState()).toMatchObject({
-      status: 'upToDate',
-      lastSyncAt: expect.any(Number),
-    });
-    expect(app.listCloudFiles()).not.toEqual([]);
-  });
-
-  test('an idle app does not poll', async () => {
-    const app = await launchSyncedApp();
-
-    await advanceTime(HOUR_MS);
-
-    expect(app.accountSpy).not.toHaveBeenCalled();
-  });
-
-  test('a burst of edits causes one sync, which shows no consent screen', async () => {
-    const app = await launchSyncedApp();
-    await app.addSticker();
-    await app.addSticker();
-
-    await advanceTime(HOUR_MS);
-
-    expect(app.accountSpy.mock.calls).toEqual([[false]]);
-  });
-
-  test('a user request may show the consent screen', async () => {
-    const app = await launchSyncedApp();
-
-    app.sync.requestSync();
-    await advanceTime();
-
-    expect(app.accountSpy.mock.calls).toEqual([[true]]);
-  });
-
-  test('returning to the foreground causes a sync', async () => {
-    const app = await launchSyncedApp();
-
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    await advanceTime();
-
-    expect(app.accountSpy).toHaveBeenCalledTimes(1);
-  });
-
-  test('an edit during a sync is sent by another sync', async () => {
-    const app = await launchSyncedApp();
-    await app.addSticker();
-    await syncWithFault(app, { latencyMs: EDIT_DEBOUNCE_MS });
-    await advanceTime(EDIT_DEBOUNCE_MS * 3);
-    await app.addSticker();
-
-    await advanceTime(HOUR_MS);
-
-    expect(app.sync.getState()).toMatchObject({ status: 'upToDate', pendingCount: 0 });
-  });
 });
 
 describe('offline', () => {

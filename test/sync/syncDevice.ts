@@ -5,10 +5,11 @@ import type { FileStorage } from '@/services/files/FileStorage';
 import type { CloudStore } from '@/services/sync/cloud/CloudStore';
 import { interceptCloudStore, type CloudMethod } from '@/services/sync/cloud/interceptCloudStore';
 import { createSyncService } from '@/services/sync/SyncService';
+import type { LibraryStore } from '@/stores/library/libraryStore';
 import type { NewSticker } from '@/stores/library/saveActions';
 import { createLocalLibrary } from '@/stores/sync/localLibrary';
 import { buildNewSticker } from '../builders';
-import { createMemoryStorage } from '../memoryStorage';
+import { createMemoryStorage, type MemoryStorage } from '../memoryStorage';
 import { openTestLibrary } from '../openTestLibrary';
 
 const CLOUD_DIRECTORY = 'account';
@@ -29,7 +30,10 @@ export function createTestCloud() {
         .map(({ name }) => name)
         .filter((name) => name.startsWith(prefix));
     },
-    async addObject(name: string, text: string): Promise<void> {
+    /** Stores `content` as batch.foreign.json: a string as it is, and any other value as JSON. */
+    async addBatch(content: unknown): Promise<void> {
+      const name = 'batch.foreign.json';
+      const text = typeof content === 'string' ? content : JSON.stringify(content);
       await storage.documentFiles.writeBytes(name, new TextEncoder().encode(text));
       await cloudStore.uploadObject(name, name);
     },
@@ -39,6 +43,18 @@ export function createTestCloud() {
       }
     },
   };
+}
+
+/** Saves a sticker, by default on the first camera. */
+export async function addTestSticker(
+  store: LibraryStore,
+  storage: MemoryStorage,
+  fields: Partial<NewSticker> = {},
+): Promise<Sticker> {
+  const cameraId = selectCameras(store.getState().library)[0].id;
+  const result = await store.addSticker(buildNewSticker(storage, { cameraId, ...fields }));
+  if (result.status === 'blocked') throw new Error(`Blocked by ${result.violation.kind}.`);
+  return result.value;
 }
 
 /** A library with a sync service and no scheduler. Passing `storage` again is a restart. */
@@ -75,13 +91,7 @@ export async function openSyncDevice(
       await service.pushChanges();
     },
 
-    /** Saves a sticker, by default on the first camera. */
-    async addSticker(fields: Partial<NewSticker> = {}): Promise<Sticker> {
-      const cameraId = selectCameras(store.getState().library)[0].id;
-      const result = await store.addSticker(buildNewSticker(storage, { cameraId, ...fields }));
-      if (result.status === 'blocked') throw new Error(`Blocked by ${result.violation.kind}.`);
-      return result.value;
-    },
+    addSticker: (fields?: Partial<NewSticker>) => addTestSticker(store, storage, fields),
   };
   return device;
 }
