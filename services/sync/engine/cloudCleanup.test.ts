@@ -94,7 +94,8 @@ test('a few edits do not rewrite the batch of a large library', async () => {
 });
 
 test('two devices that compact at the same time lose no record', async () => {
-  await syncRenames(a, MAX_BATCH_COUNT - 1);
+  await syncInOrder(a, b);
+  await syncRenames(a, MAX_BATCH_COUNT - (await cloud.listNames('batch.')).length);
   await b.syncChanges();
   const newStickers = [await a.addSticker(), await b.addSticker()];
   await a.store.addCamera();
