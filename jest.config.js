@@ -22,7 +22,11 @@ function createProject(platform, testMatch) {
       '@shopify/react-native-skia/jestSetup.js',
       'react-native-gesture-handler/jestSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupGl.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup.ts',
+      '<rootDir>/test/setupGl.ts',
+      '<rootDir>/test/setupSkia.ts',
+    ],
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }

@@ -59,6 +59,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 12,
     borderRadius: RADIUS.xl,
+    // Separates the toast from Cutout, which is dark in the light theme too.
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.2)',
     backgroundColor: colors.toast,
     boxShadow: SHADOWS.raised,
   },

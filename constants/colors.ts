@@ -23,7 +23,7 @@ export const LIGHT_COLORS = {
   toast: '#2A2C2B',
   onToast: '#F7F7F7',
   scrim: 'rgba(0, 0, 0, 0.4)',
-  checker: '#FCFCFC',
+  checker: '#F0F0F0',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
