@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS } from '@/constants';
 import { useServices } from '@/context/services';
 import { createThemedStyles } from '@/context/theme';
@@ -32,13 +32,15 @@ export function StickerImage({ sticker, resolution = 'thumbnail', style }: Stick
   const imageProps = { contentFit: 'contain', cachePolicy: 'memory', recyclingKey: path } as const;
   return (
     <View style={style}>
-      <Image
-        {...imageProps}
-        source={documentFiles.getUri(sticker.thumbPath)}
-        blurRadius={3}
-        style={styles.shadow}
-        tintColor="#000000"
-      />
+      <View style={styles.shadow}>
+        <Image
+          {...imageProps}
+          source={documentFiles.getUri(sticker.thumbPath)}
+          blurRadius={Platform.OS === 'ios' ? 8 : 0}
+          tintColor="#000000"
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <Image
         {...imageProps}
         source={documentFiles.getUri(path)}
@@ -50,7 +52,13 @@ export function StickerImage({ sticker, resolution = 'thumbnail', style }: Stick
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  shadow: { ...StyleSheet.absoluteFill, opacity: 0.22, transform: [{ translateY: 2 }] },
+  // iOS has no blur filter and uses the image's blurRadius instead.
+  shadow: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.3,
+    filter: 'blur(2.5px)',
+    transform: [{ translateY: 2 }],
+  },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
