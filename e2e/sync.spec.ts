@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
-import {
-  createDiscSeeds,
-  expect,
-  getButton,
-  getText,
-  openApp,
-  seedLibrary,
-  test,
-} from './support/app';
+import { expect, getButton, getText, openApp, test } from './support/app';
+import { cutOutSample } from './support/cutout';
+import { saveSticker } from './support/editor';
 import { grantPro } from './support/entitlement';
 import { openNewestSticker } from './support/photos';
 
@@ -19,37 +13,40 @@ async function enableSync(page: Page, device: string) {
   await expect(getText(page, 'Up to date')).toBeVisible();
 }
 
-function waitForUpload(page: Page, previousSyncAt: number | null) {
-  return page.waitForFunction(
-    (time) => {
-      const { lastSyncAt, pendingCount } = peelcam.stores.sync.getState();
-      return lastSyncAt !== time && pendingCount === 0;
-    },
-    previousSyncAt,
-    { polling: 100 },
-  );
+function getLastSyncTime(page: Page) {
+  return page.evaluate(() => peelcam.stores.sync.getState().lastSyncAt);
 }
 
-test('a sticker created on device A appears on device B, with its original', async ({
+test('a sticker created on device A appears on device B, which can edit it', async ({
   page: deviceB,
   context,
 }) => {
-  const deviceA = await context.newPage();
   await enableSync(deviceB, 'b');
-  await enableSync(deviceA, 'a');
 
-  const previousSyncAt = await deviceA.evaluate(() => peelcam.stores.sync.getState().lastSyncAt);
-  await seedLibrary(deviceA, [{ name: 'Pets', stickers: createDiscSeeds(1) }]);
-  await waitForUpload(deviceA, previousSyncAt);
-  await expect(getText(deviceA, 'Up to date')).toBeVisible();
-  await deviceA.close();
+  await test.step('device A uploads a new sticker by itself', async () => {
+    const deviceA = await context.newPage();
+    await enableSync(deviceA, 'a');
+    await getButton(deviceA, 'Back').click();
+    await cutOutSample(deviceA, 'sunflower');
+    const previousSyncTime = await getLastSyncTime(deviceA);
+    await saveSticker(deviceA);
+    await expect.poll(() => getLastSyncTime(deviceA)).not.toBe(previousSyncTime);
+    await deviceA.close();
+  });
 
-  await getButton(deviceB, 'Sync now').click();
-  await deviceB.waitForFunction(() => peelcam.stores.library.getState().library.stickers.size > 0);
-  await expect(getText(deviceB, 'Up to date')).toBeVisible();
-  await getButton(deviceB, 'Back').click();
-  await expect(getText(deviceB, 'Pets')).toBeVisible();
-  await expect(getText(deviceB, '1 sticker')).toBeVisible();
-  await openNewestSticker(deviceB);
-  await expect(getButton(deviceB, /^View original/)).toBeEnabled();
+  await test.step('device B shows it after a sync', async () => {
+    const previousSyncTime = await getLastSyncTime(deviceB);
+    await getButton(deviceB, 'Sync now').click();
+    await expect.poll(() => getLastSyncTime(deviceB)).not.toBe(previousSyncTime);
+    await expect(getText(deviceB, 'Up to date')).toBeVisible();
+    await getButton(deviceB, 'Back').click();
+    await expect(getText(deviceB, '1 sticker')).toBeVisible();
+  });
+
+  await test.step('device B has its original photo and its mask', async () => {
+    await openNewestSticker(deviceB);
+    await expect(getButton(deviceB, /^View original/)).toBeEnabled();
+    await getButton(deviceB, 'Edit').click();
+    await expect(getButton(deviceB, 'Save sticker')).toBeEnabled();
+  });
 });
