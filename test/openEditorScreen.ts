@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getDraftDirectory } from '@/domain/draft';
+import { getDraftDirectory, type Draft } from '@/domain/draft';
 import type { RecordChanges, StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { encodePng } from '@/imaging/images';
@@ -14,10 +14,12 @@ import { loadAppWithSticker } from './savedSticker';
 /** The size of the plain sticker of `openNewStickerEditor`. */
 export const PLAIN_SIZE = { width: 132, height: 82 };
 
-/** Shows the Editor above the shelf with the stored draft, and waits until it can save. */
-export async function openEditor(services: TestServices) {
+/** Starts `draft` from the shelf, and waits until the Editor can save. */
+async function openEditor(services: TestServices, draft: Draft) {
   const stores = getStores(services);
-  const { getRouteName, navigationRef } = await renderScreen(services, 'Editor');
+  const { getRouteName, navigationRef } = await renderScreen(services, 'Shelf');
+  await act(() => stores.draft.startDraft(draft));
+  await act(async () => navigationRef.navigate('Editor'));
   await screen.findByRole('button', { name: 'Save sticker', disabled: false });
   return {
     services,
@@ -33,26 +35,25 @@ export async function openNewStickerEditor(
   style: Partial<StickerStyle> = {},
   records: RecordChanges = {},
 ) {
-  const { services, stores } = await loadTestApp(records);
+  const { services } = await loadTestApp(records);
   const draft = await importTestPhoto(services);
   const maskPath = `${getDraftDirectory(draft.id)}/mask.png`;
   const mask = drawRectImage({ x: 50, y: 25, width: 100, height: 50 });
   await services.documentFiles.writeBytes(maskPath, encodePng(mask));
-  await stores.draft.startDraft({
+  return openEditor(services, {
     ...draft,
     maskPath,
     step: 'editor',
     style: { ...DEFAULT_STYLE, ...style },
   });
-  return openEditor(services);
 }
 
 export async function openSavedStickerEditor(style: Partial<StickerStyle> | null = null) {
-  const { services, stores, sticker, sourcePhoto } = await loadAppWithSticker({
+  const { services, sticker, sourcePhoto } = await loadAppWithSticker({
     style: style && { ...DEFAULT_STYLE, ...style },
   });
-  await stores.draft.startDraft(await createEditDraft(services, sticker, sourcePhoto));
-  return { ...(await openEditor(services)), sticker };
+  const draft = await createEditDraft(services, sticker, sourcePhoto);
+  return { ...(await openEditor(services, draft)), sticker };
 }
 
 export async function pressOption(role: 'tab' | 'radio', name: string | RegExp) {

@@ -1,8 +1,9 @@
-// CanvasKit is loaded outside Jest's sandbox, and rejects gradient colors whose array was created
-// inside it. structuredClone also belongs to the outer realm, so its result passes that check.
+import { runInThisContext } from 'node:vm';
+
+// CanvasKit is loaded outside Jest's sandbox, and accepts gradient colors only in an array of its
+// own realm.
+const OuterArray: ArrayConstructor = runInThisContext('Array');
 const { Shader } = globalThis.CanvasKit;
 const makeLinearGradient = Shader.MakeLinearGradient;
 Shader.MakeLinearGradient = (start, end, colors, ...options) =>
-  makeLinearGradient(start, end, structuredClone(colors), ...options);
-
-export {};
+  makeLinearGradient(start, end, OuterArray.from(colors as Float32Array[]), ...options);

@@ -11,7 +11,6 @@ import { DEFAULT_STYLE } from '@/domain/style';
 import { renderImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
-import './setupSkia';
 import { createTestFonts } from './testFonts';
 
 export interface TestSubject {

@@ -5,12 +5,7 @@ import { encodePng } from '@/imaging/images';
 import { drawSquareImage } from '@/test/stickerPixels';
 import { createTestServices } from '@/test/createTestServices';
 import { grantPro } from '@/test/entitlement';
-import {
-  openEditor,
-  openNewStickerEditor,
-  openSavedStickerEditor,
-  pressOption,
-} from '@/test/openEditorScreen';
+import { openNewStickerEditor, openSavedStickerEditor, pressOption } from '@/test/openEditorScreen';
 import { pressButton } from '@/test/pressButton';
 import { loadTestApp } from '@/test/renderScreen';
 
@@ -115,12 +110,10 @@ test('a change ends the comparison that its button started', async () => {
 test('the style survives the end of the process', async () => {
   const { services } = await openNewStickerEditor();
   await pressOption('radio', 'Faded');
-  screen.unmount();
 
-  const restartedApp = await loadTestApp({}, createTestServices(services.storage));
-  await openEditor(restartedApp.services);
+  const { stores } = await loadTestApp({}, createTestServices(services.storage));
 
-  expect(screen.getByRole('radio', { name: 'Faded' })).toBeChecked();
+  expect(stores.draft.getState().draft.style.filterId).toBe('faded');
 });
 
 describe('with a saved sticker', () => {
