@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import type { Sticker } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { BASE_TIME, buildSticker } from './builders';
+import { pressButton } from './pressButton';
 
 const CELL_LABEL = /^Sticker “(.*)” from/;
 
@@ -24,11 +25,6 @@ export function listCellTexts(): string[] {
 
 export function getCell(text: string) {
   return screen.getByLabelText(new RegExp(`^Sticker “${text}” from`));
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 export async function selectCells(...texts: string[]) {

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listStickerCollections, selectCollections } from '@/domain/collections';
 import { buildCamera } from '@/test/builders';
 import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
-import { buildTextStickers, getCell, listCellTexts, pressButton } from '@/test/gridScreen';
+import { buildTextStickers, getCell, listCellTexts } from '@/test/gridScreen';
+import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const camera = buildCamera();

@@ -10,9 +10,9 @@ import {
   getCell,
   listCellTexts,
   mockBackButton,
-  pressButton,
   selectCells,
 } from '@/test/gridScreen';
+import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const cameras = ['Home', 'Travel', 'Spare'].map((name, sortIndex) =>

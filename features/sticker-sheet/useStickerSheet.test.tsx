@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { encodePng, renderImage } from '@/imaging/images';
 import { buildCamera, buildStickers } from '@/test/builders';
 import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
-import { pressButton } from '@/test/gridScreen';
+import '@/test/mockFlashList';
+import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 /** Opens the sheet of a collection that needs two pages. */

@@ -1,5 +1,6 @@
 import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
-import { decodeImage, encodePng } from '@/imaging/images';
+import { createSurface, decodeImage, encodePng } from '@/imaging/images';
+import { yieldToEventLoop } from '@/imaging/segmentation/yieldToEventLoop';
 import type { FileStorage } from '@/services/files/FileStorage';
 import { insertPrintResolution } from './pngResolution';
 import type { SheetPage } from './sheetLayout';
@@ -15,11 +16,6 @@ interface RenderOptions {
   onProgress(drawnCount: number): void;
 }
 
-/** Drawing blocks JavaScript. A new task lets progress render and a tap on Cancel arrive. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
-
 function loadImage(files: FileStorage, path: string): Promise<SkImage | null> {
   return files
     .readBytes(path)
@@ -33,8 +29,7 @@ export async function renderSheetPage(
   { width, height, tiles }: SheetPage,
   { signal, onProgress }: RenderOptions,
 ): Promise<RenderedPage | null> {
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Cannot allocate a ${width} × ${height} surface.`);
+  const surface = createSurface({ width, height });
   try {
     const canvas = surface.getCanvas();
     let missingCount = 0;
@@ -48,6 +43,7 @@ export async function renderSheetPage(
         missingCount++;
       }
       onProgress(index + 1);
+      // Drawing blocks JavaScript. Yielding lets progress render and a tap on Cancel arrive.
       await yieldToEventLoop();
       if (signal.aborted) return null;
     }
