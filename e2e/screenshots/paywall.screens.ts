@@ -11,6 +11,7 @@ import {
   test,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { editNewestSticker } from '../support/editor';
 import { getPaywall } from '../support/entitlement';
 
 function updateStore(page: Page, fields: Partial<FakeBillingState>) {
@@ -63,6 +64,22 @@ test('paywall over the limit', async ({ page }) => {
   ]);
   await getButton(page, 'Add camera').click();
   await capturePaywall(page, 'over-limit');
+});
+
+test('paywall for Pro styling', async ({ page }) => {
+  await openApp(page);
+  await seedLibrary(page, [{ stickers: [{ subject: 'dog', style: { outlineWidth: 12 } }] }]);
+  await editNewestSticker(page);
+  await getButton(page, 'Save sticker').click();
+  await capturePaywall(page, 'pro-style');
+});
+
+test('paywall for sync', async ({ page }) => {
+  await openApp(page);
+  await seedLibrary(page, [{ stickers: [{ subject: 'balloon' }] }]);
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch').click();
+  await capturePaywall(page, 'sync');
 });
 
 for (const [language, settingsLabel, upgradeLabel] of [

@@ -4,7 +4,7 @@ import { grantPro } from '@/test/entitlement';
 import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
-// The showcase renders on a timer. Its subject is tested in loadSubject.test.ts.
+// The showcase renders on a timer. It has tests of its own.
 jest.mock('./hooks/useShowcaseUris', () => ({ useShowcaseUris: () => [] }));
 
 async function renderPaywall(storeState: Partial<FakeBillingState> = {}) {
@@ -19,6 +19,12 @@ test('shows both plans with the store’s prices, and selects the annual one', a
   await renderPaywall();
   expect(screen.getByRole('radio', { name: /Annual.*\$19\.99.*Save 44%/ })).toBeChecked();
   expect(screen.getByRole('radio', { name: /Monthly.*\$2\.99/ })).not.toBeChecked();
+});
+
+test('states the renewal terms of the selected plan', async () => {
+  await renderPaywall();
+  fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
+  expect(screen.getByText(/Renews automatically at \$2\.99 a month/)).toBeVisible();
 });
 
 test('cannot be subscribed to while the prices load', async () => {

@@ -13,7 +13,6 @@ import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/co
 import { useServices } from '@/context/services';
 import { useIsPro } from '@/context/stores';
 import { useTheme } from '@/context/theme';
-import { STORE_NAME } from '@/services/billing/platformStore';
 import { BenefitList } from './components/BenefitList';
 import { CheckoutForm } from './components/CheckoutForm';
 import { ExcessList } from './components/ExcessList';
@@ -66,6 +65,7 @@ export function Paywall() {
     <Screen testID="paywall">
       <LinearGradient
         colors={[colors.proTint, colors.background]}
+        locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
       <IconButton
@@ -76,8 +76,8 @@ export function Paywall() {
       />
       <ScrollView contentContainerStyle={styles.scrollContent}>
         {!isCompact && <ProWordmark style={styles.wordmark} />}
-        <View style={styles.content}>
-          <StyleShowcase maxHeight={height * (isPro ? 0.22 : 0.18)} />
+        <View style={[styles.content, isCompact && styles.compactContent]}>
+          <StyleShowcase />
           <View style={styles.headline}>
             <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
               {title}
@@ -87,12 +87,7 @@ export function Paywall() {
             </Text>
           </View>
           {!isPro && reason.kind === 'overLimit' && <ExcessList violation={reason} />}
-          <BenefitList />
-          {!isPro && (
-            <Text variant="footnote" color="textSecondary" align="center">
-              {t('paywall.renewalTerms', { store: STORE_NAME })}
-            </Text>
-          )}
+          <BenefitList isCompact={isCompact && isPanelPinned} />
         </View>
         {!isPanelPinned && panel}
       </ScrollView>
@@ -114,5 +109,6 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     padding: SPACING.md,
   },
+  compactContent: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   headline: { gap: SPACING.xs },
 });

@@ -12,17 +12,20 @@ const BENEFITS = [
   { id: 'sync', icon: 'cloud' },
 ] as const satisfies { id: string; icon: IconName }[];
 
-export function BenefitList() {
+/** `isCompact` uses two columns of smaller text, which fit on a short screen. */
+export function BenefitList({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={isCompact ? styles.grid : styles.list}>
       {BENEFITS.map(({ id, icon }) => (
-        <View key={id} role="listitem" style={styles.benefit}>
+        <View key={id} role="listitem" style={[styles.benefit, isCompact && styles.cell]}>
           <View style={styles.iconCircle}>
             <Icon name={icon} size={15} color="onPro" />
           </View>
-          <Text style={styles.label}>{t(`paywall.benefit.${id}`)}</Text>
+          <Text variant={isCompact ? 'caption' : 'body'} style={styles.label}>
+            {t(`paywall.benefit.${id}`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -31,7 +34,9 @@ export function BenefitList() {
 
 const useStyles = createThemedStyles((colors) => ({
   list: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  cell: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm },
   iconCircle: {
     width: 28,
     height: 28,

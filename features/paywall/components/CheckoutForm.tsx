@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants';
+import { SPACING, TYPOGRAPHY } from '@/constants';
 import { useServices } from '@/context/services';
 import { PLANS, type Plan } from '@/services/billing/BillingService';
+import { STORE_NAME } from '@/services/billing/platformStore';
 import { useCheckout } from '../hooks/useCheckout';
 import { useProducts } from '../hooks/useProducts';
 import { CheckoutNotice, isNoticeKind } from './CheckoutNotice';
@@ -60,8 +61,13 @@ export function CheckoutForm({ purchaseLabel, freeAlternative }: CheckoutFormPro
         )}
         {freeAlternative}
         {productsState.status !== 'unavailable' && (
-          <Text variant="footnote" color="textSecondary" align="center">
-            {product ? t(`paywall.plan.${product.plan}.renewal`) : t('paywall.loadingPrices')}
+          <Text variant="footnote" color="textSecondary" align="center" style={styles.renewal}>
+            {product
+              ? t(`paywall.plan.${product.plan}.renewal`, {
+                  price: product.displayPrice,
+                  store: STORE_NAME,
+                })
+              : t('paywall.loadingPrices')}
           </Text>
         )}
       </View>
@@ -72,4 +78,6 @@ export function CheckoutForm({ purchaseLabel, freeAlternative }: CheckoutFormPro
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
+  // Two lines, so that the panel does not move when the prices arrive.
+  renewal: { minHeight: 2 * TYPOGRAPHY.footnote.lineHeight },
 });

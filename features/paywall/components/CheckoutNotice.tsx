@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    marginBottom: SPACING.sm,
     paddingHorizontal: 12,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -11,6 +11,9 @@ import {
   type ShowcaseSlot,
 } from '../config/showcase';
 import { useShowcaseUris } from '../hooks/useShowcaseUris';
+
+const MIN_HEIGHT = 96;
+const GLOW_COLOR = `${SWATCH_COLORS.peach}66`;
 
 interface ShowcaseStickerProps {
   uri: string;
@@ -49,20 +52,24 @@ function ShowcaseSticker({ uri, slot, height, zIndex }: ShowcaseStickerProps) {
   );
 }
 
-/** The user's own sticker, fanned out in three Pro styles. */
-export function StyleShowcase({ maxHeight }: { maxHeight: number }) {
+/** The user's own sticker, fanned out in three Pro styles. It takes the spare height. */
+export function StyleShowcase() {
   const { t } = useTranslation();
   const uris = useShowcaseUris();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const height = Math.min(maxHeight, width / SHOWCASE_ASPECT_RATIO);
+  const [height, setHeight] = useState(MIN_HEIGHT);
 
   return (
     <View
       accessible
       role="img"
       aria-label={t('paywall.showcase')}
-      style={[styles.stage, { height }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.stage, { maxHeight: width / SHOWCASE_ASPECT_RATIO }]}
     >
+      <View
+        style={[styles.glow, { boxShadow: `0 0 ${height / 2}px ${height / 4}px ${GLOW_COLOR}` }]}
+      />
       {CONFETTI.map(({ color, x, y, size }, index) => (
         <View
           key={index}
@@ -94,7 +101,13 @@ export function StyleShowcase({ maxHeight }: { maxHeight: number }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  stage: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  glow: {
+    width: 40,
+    height: 40,
+    borderRadius: RADIUS.pill,
+    backgroundColor: GLOW_COLOR,
+  },
   layer: { position: 'absolute' },
   confetti: { position: 'absolute', borderRadius: RADIUS.pill },
 });

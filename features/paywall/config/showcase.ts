@@ -16,28 +16,23 @@ const SHADOWED_STYLE: StickerStyle = { ...DEFAULT_STYLE, shadowOpacity: 0.3 };
 /** In rendering order. The first slot is in front. */
 export const SHOWCASE_SLOTS: ShowcaseSlot[] = [
   {
-    style: { ...SHADOWED_STYLE, outlineWidth: 18, material: 'holo' },
-    size: 1.04,
+    style: { ...SHADOWED_STYLE, filterId: 'vivid', outlineWidth: 20 },
+    size: 1.08,
     x: 0,
     y: 0,
-    rotationDeg: -3,
+    rotationDeg: -4,
   },
   {
     style: { ...SHADOWED_STYLE, filterId: 'duotone', frame: 'instant' },
     size: 0.8,
-    x: -0.62,
-    y: 0.06,
+    x: -0.64,
+    y: 0.04,
     rotationDeg: -12,
   },
   {
-    style: {
-      ...SHADOWED_STYLE,
-      filterId: 'comic',
-      outlineWidth: 18,
-      outlineColor: SWATCH_COLORS.yellow,
-    },
+    style: { ...SHADOWED_STYLE, filterId: 'comic', outlineWidth: 20, material: 'holo' },
     size: 0.76,
-    x: 0.62,
+    x: 0.66,
     y: 0.08,
     rotationDeg: 12,
   },
