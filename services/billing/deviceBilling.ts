@@ -1,6 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
 import { Linking } from 'react-native';
 import { getBillingModule, type NativeTransaction } from '@/modules/billing';
+import { isDeviceOnline } from '../network/deviceNetwork';
 import {
   createEntitlement,
   PLANS,
@@ -57,8 +57,7 @@ async function getProducts(): Promise<Product[]> {
 
 async function loadTransactions(): Promise<NativeTransaction[]> {
   // Offline, both stores answer from a local cache, which must not count as a check.
-  const { isConnected } = await NetInfo.fetch();
-  if (isConnected === false) throw new Error('The store is unreachable: the device is offline.');
+  if (!(await isDeviceOnline())) throw new Error('The store is unreachable: the device is offline.');
 
   const transactions = await getBillingModule().queryTransactions();
   await finishTransactions(transactions);

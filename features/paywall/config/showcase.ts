@@ -1,4 +1,4 @@
-import { SWATCH_COLORS, type SwatchName } from '@/constants';
+import type { SwatchName } from '@/constants';
 import type { StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 
