@@ -5,6 +5,7 @@ import type { Draft } from '@/domain/draft';
 import { createId } from '@/domain/ids';
 import type { StickerStyle } from '@/domain/records';
 import { hasProStyling } from '@/domain/style';
+import { waitForPaint } from '@/features/editor/utils/waitForPaint';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
 import { SHOWCASE_SLOTS } from '../config/showcase';
@@ -44,7 +45,7 @@ export function useShowcaseUris(): string[] {
           await cacheFiles.writeBytes(path, pngBytes);
           setUris((readyUris) => [...readyUris, cacheFiles.getUri(path)]);
           // Lets touches through between the images.
-          await new Promise(requestAnimationFrame);
+          await waitForPaint();
         }
       } finally {
         subject.dispose();
