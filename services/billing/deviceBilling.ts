@@ -57,7 +57,8 @@ async function getProducts(): Promise<Product[]> {
 
 async function loadTransactions(): Promise<NativeTransaction[]> {
   // Offline, both stores answer from a local cache, which must not count as a check.
-  if (!(await isDeviceOnline())) throw new Error('The store is unreachable: the device is offline.');
+  if (!(await isDeviceOnline()))
+    throw new Error('The store is unreachable: the device is offline.');
 
   const transactions = await getBillingModule().queryTransactions();
   await finishTransactions(transactions);

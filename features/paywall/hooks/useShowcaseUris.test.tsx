@@ -13,7 +13,7 @@ test('renders an image for each slot, and keeps no file of an earlier paywall', 
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await waitFor(() => expect(result.current).toHaveLength(SHOWCASE_SLOTS.length), {
-    timeout: 50_000,
+    timeout: 30_000,
   });
 
   for (const uri of result.current) {
