@@ -8,8 +8,8 @@ import { RENDER_ORDER } from './layers';
 
 const SHADOW_OPACITY = 0.36;
 const UNSELECTED_OPACITY = 0.4;
-/** Loading yields to the event loop after this long, so frames and touches continue. */
-const TIME_SLICE_MS = 10;
+/** Loading yields to the event loop after this many decals, so frames and touches continue. */
+const BATCH_SIZE = 6;
 
 interface Entry {
   sticker: PlacedSticker;
@@ -97,22 +97,21 @@ export class StickerLayer {
 
   /** Loads from the top of the stack down, until a later call replaces `entries`. */
   private async loadDecals(entries: Map<string, Entry>): Promise<void> {
-    let sliceStart = performance.now();
-    for (const entry of [...entries.values()].reverse()) {
-      if (entries !== this.entries) return;
-      if (entry.decal) continue;
-      const { id, thumbPath, placement } = entry.sticker;
-      // The sticker strip reports a missing thumbnail; the body leaves its place empty.
-      const image = await loadDecalImage(this.files, thumbPath).catch(() => null);
-      if (entries !== this.entries) return;
-      entry.decal = image && new Decal(image, SHADOW_OPACITY);
-      if (entry.decal) this.group.add(entry.decal.mesh);
-      this.resetDecal(id);
-      this.moveDecal(id, placement);
-      if (performance.now() - sliceStart > TIME_SLICE_MS) {
-        await new Promise((resolve) => setTimeout(resolve));
-        sliceStart = performance.now();
-      }
+    const pendingEntries = [...entries.values()].filter(({ decal }) => !decal).reverse();
+    while (pendingEntries.length > 0 && entries === this.entries) {
+      await Promise.all(pendingEntries.splice(0, BATCH_SIZE).map((entry) => this.loadDecal(entry)));
+      await new Promise((resolve) => setTimeout(resolve));
     }
+  }
+
+  private async loadDecal(entry: Entry): Promise<void> {
+    const { id, thumbPath, placement } = entry.sticker;
+    // The sticker strip reports a missing thumbnail; the body leaves its slot empty.
+    const image = await loadDecalImage(this.files, thumbPath).catch(() => null);
+    if (this.entries.get(id) !== entry) return;
+    entry.decal = image && new Decal(image, SHADOW_OPACITY);
+    if (entry.decal) this.group.add(entry.decal.mesh);
+    this.resetDecal(id);
+    this.moveDecal(id, placement);
   }
 }
