@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import type { Point } from '@/domain/geometry';
 import { expect, getButton, getText, openApp, seedLibrary, test } from './support/app';
 import {
   getModel,
@@ -14,6 +16,18 @@ const HALF_TURN_DISTANCE = 285;
 
 // Reduce Motion turns inertia off, so the final angle does not depend on the speed of the machine.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** Moves 78 points at 650 points per second. Its own timestamps make that speed exact. */
+async function flingLeft(page: Page, { x, y }: Point) {
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const types = ['touchStart', ...Array(6).fill('touchMove'), 'touchEnd'];
+  for (const [step, type] of types.entries()) {
+    const touchPoints = type === 'touchEnd' ? [] : [{ x: x - 13 * step, y }];
+    const timestamp = startSeconds + 0.02 * Math.min(step, 6);
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  }
+}
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -52,4 +66,14 @@ test('tapping a decal opens its sticker, and the model is drawn again on return'
   await expect(getModel(page)).toHaveCount(0);
   await getButton(page, 'Back').click();
   await pollPixelCount(page, MAGENTA).toBeGreaterThan(2000);
+});
+
+test('a short fling keeps turning the model to its back', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page);
+  await waitForDecal(page, MAGENTA);
+
+  await flingLeft(page, await getPoint(getModel(page), 0.8));
+
+  await pollPixelCount(page, GREEN).toBeGreaterThan(2000);
 });

@@ -1,6 +1,7 @@
 import { Group, type Raycaster } from 'three';
 import { avoidLens, listDrawnStickers, type PlacedSticker } from '@/domain/placement';
 import type { Placement, Sticker } from '@/domain/records';
+import { yieldToEventLoop } from '@/imaging/segmentation/yieldToEventLoop';
 import type { FileStorage } from '@/services/files/FileStorage';
 import { Decal } from './Decal';
 import { loadDecalImage } from './decalImages';
@@ -100,7 +101,7 @@ export class StickerLayer {
     const pendingEntries = [...entries.values()].filter(({ decal }) => !decal).reverse();
     while (pendingEntries.length > 0 && entries === this.entries) {
       await Promise.all(pendingEntries.splice(0, BATCH_SIZE).map((entry) => this.loadDecal(entry)));
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
   }
 
