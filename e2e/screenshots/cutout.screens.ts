@@ -9,7 +9,7 @@ import { createTouchscreen, dragFingers, holdFinger } from '../support/touch';
 
 const LIFT_DURATION_MS = 2200;
 
-/** Stops the page's timers and animations `delayMs` after `startAction`, and captures that frame. */
+/** Advances the paused clock by `delayMs`, and captures that frame of an animation. */
 async function captureFrame(page: Page, name: string, delayMs: number) {
   await page.clock.runFor(delayMs);
   await captureScreen(page, name);
@@ -49,8 +49,9 @@ test('cutout lift', async ({ page }) => {
   await pauseClock();
   await segmentationGate.evaluate((gate) => gate.open());
   await expect(getButton(page, 'Next')).toBeEnabled();
-  await captureFrame(page, 'cutout-lifting', 700);
-  await captureFrame(page, 'cutout-lifting-2', 400);
+  await page.clock.runFor(50);
+  await page.clock.fastForward(650);
+  await captureFrame(page, 'cutout-lifting', 50);
   await page.clock.resume();
   await page.waitForTimeout(LIFT_DURATION_MS);
   await captureScreen(page, 'cutout-lifted');
@@ -124,6 +125,12 @@ test('cutout of a transparent photo', async ({ page }) => {
   await choosePhotoFile(page, 'transparent.png', PNG.sync.write(png));
   await expect(getButton(page, 'Remove subject 1')).toBeVisible();
   await captureScreen(page, 'cutout-transparent');
+
+  await page.evaluate(() => peelcam.stores.preferences.setState({ language: 'es' }));
+  await captureScreen(page, 'cutout-spanish');
+  await page.evaluate(() => peelcam.stores.preferences.setState({ language: 'tr' }));
+  await getButton(page, 'Sil').click();
+  await captureScreen(page, 'cutout-turkish');
 });
 
 test('cutout of an unreadable photo', async ({ page }) => {
