@@ -46,7 +46,7 @@ export function ToolRow({
       />
       <ToolButton
         icon="rotate-ccw"
-        label={t('common.reset')}
+        label={t('cutout.reset')}
         accessibilityHint={t('cutout.resetHint')}
         disabled={!canReset}
         onPress={onReset}
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  tool: { flexGrow: 1 },
+  tool: { flexGrow: 1, flexShrink: 1 },
   divider: {
     width: StyleSheet.hairlineWidth,
     height: MIN_TOUCH_SIZE,

@@ -1,6 +1,6 @@
 import { clampNumber, type Point, type Size } from '@/domain/geometry';
 
-export const MAGNIFIER_RADIUS = 62;
+export const MAGNIFIER_RADIUS = 60;
 const FINGER_DISTANCE = 120;
 const STAGE_MARGIN = MAGNIFIER_RADIUS + 8;
 

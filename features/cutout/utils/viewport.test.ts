@@ -1,4 +1,11 @@
-import { fitViewport, MAX_ZOOM, panViewport, toPhotoPoint, zoomViewport } from './viewport';
+import {
+  fitViewport,
+  MAX_ZOOM,
+  PAN_MARGIN,
+  panViewport,
+  toPhotoPoint,
+  zoomViewport,
+} from './viewport';
 
 const photoSize = { width: 2000, height: 1000 };
 const fitted = fitViewport(photoSize, { width: 400, height: 600 });
@@ -24,12 +31,12 @@ test('zooming out ends at the fitted photo', () => {
   expect(zoomViewport(zoomed, 0.01, { x: 400, y: 0 }, fitted, photoSize)).toEqual(fitted);
 });
 
-test('panning stops when a corner of the photo reaches its fitted position', () => {
+test('panning stops when a corner of the photo is a margin inside its fitted position', () => {
   const zoomed = zoomViewport(fitted, 4, focus, fitted, photoSize);
 
   const panned = panViewport(zoomed, { x: -9000, y: -9000 }, fitted, photoSize);
 
-  expect(toPhotoPoint(panned, { x: 400, y: 400 })).toEqual({
+  expect(toPhotoPoint(panned, { x: 400 - PAN_MARGIN, y: 400 - PAN_MARGIN })).toEqual({
     x: expect.closeTo(2000),
     y: expect.closeTo(1000),
   });

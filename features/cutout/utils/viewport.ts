@@ -1,6 +1,8 @@
 import { clampNumber, fitRect, type Point, type Size } from '@/domain/geometry';
 
 export const MAX_ZOOM = 8;
+/** Lets a zoomed photo's corners move clear of the controls on the stage. */
+export const PAN_MARGIN = 72;
 
 /** Maps photo pixels to stage points: `stage = photo × scale + (x, y)`. */
 export type Viewport = { x: number; y: number; scale: number };
@@ -23,7 +25,7 @@ export function isInsidePhoto({ x, y }: Point, photoSize: Size, margin = 0): boo
   );
 }
 
-/** Moves the photo by `offset`, but no edge further inward than it is in `fitted`. */
+/** Moves the photo by `offset`, but no edge more than `PAN_MARGIN` inside its fitted position. */
 export function panViewport(
   { x, y, scale }: Viewport,
   offset: Point,
@@ -32,9 +34,18 @@ export function panViewport(
 ): Viewport {
   'worklet';
   const addedScale = scale - fitted.scale;
+  const margin = Math.min(PAN_MARGIN, photoSize.width * addedScale);
   return {
-    x: clampNumber(x + offset.x, fitted.x - photoSize.width * addedScale, fitted.x),
-    y: clampNumber(y + offset.y, fitted.y - photoSize.height * addedScale, fitted.y),
+    x: clampNumber(
+      x + offset.x,
+      fitted.x - photoSize.width * addedScale - margin,
+      fitted.x + margin,
+    ),
+    y: clampNumber(
+      y + offset.y,
+      fitted.y - photoSize.height * addedScale - margin,
+      fitted.y + margin,
+    ),
     scale,
   };
 }

@@ -43,7 +43,7 @@ async function openOrientedPhoto(orientation, size, center) {
 }
 
 async function expectUprightSubject({ services, finishCutout }) {
-  await screen.findByText('Subject lifted', {}, { timeout: 30_000 });
+  await screen.findByText('Subject lifted');
   const { x, y, width, height } = findAlphaBounds(await finishCutout());
   expect(services.segmentation.segmentSubject.mock.calls[0][1]).toEqual({ x: 50, y: 35 });
   expect(x + width / 2).toBeCloseTo(50, -1);
@@ -68,4 +68,12 @@ test('on a zoomed photo the mask lies under the finger', async () => {
   await holdStage({ x: 220, y: 270 });
 
   await expectUprightSubject(cutout);
+});
+
+test('a hold on a plain background says that no subject was found', async () => {
+  await openOrientedPhoto(...ORIENTATIONS[0]);
+
+  await holdStage({ x: 300, y: 240 });
+
+  expect(await screen.findByText('No subject found here — try another spot.')).toBeOnTheScreen();
 });
