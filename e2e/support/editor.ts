@@ -35,3 +35,12 @@ export async function dragSlider(page: Page, name: string, fraction: number) {
 export function listStickers(page: Page) {
   return page.evaluate(() => [...peelcam.stores.library.getState().library.stickers.values()]);
 }
+
+/** Waits until the library has `count` stickers and the Editor is closed, and returns the newest. */
+export async function waitForSave(page: Page, count = 1) {
+  await page.waitForFunction(() => peelcam.stores.draft.getState().draft === null);
+  await expect(page.getByRole('tablist')).toBeHidden();
+  const stickers = await listStickers(page);
+  expect(stickers).toHaveLength(count);
+  return stickers[count - 1];
+}

@@ -10,7 +10,7 @@ const SMOOTHING_RATIO = 0.5;
 /** A hole that is narrower than this many border widths is filled, as a cutter would leave it. */
 const MIN_HOLE_RATIO = 2.5;
 
-export interface BorderedShape {
+interface BorderedShape {
   contour: SkPath;
   borderWidth: number;
 }

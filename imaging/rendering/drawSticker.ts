@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  ClipOp,
   Skia,
   type SkCanvas,
   type SkPaint,
@@ -74,6 +75,7 @@ function drawBacking(context: DrawContext): void {
   if (scene.frame) {
     drawCard(canvas, scene.frame, createBackingPaint(context, CARD_COLOR));
     drawFrameDetails(canvas, scene.frame, scene.subject.getColors().hue);
+    canvas.clipRect(scene.frame.window, ClipOp.Intersect, true);
   }
   if (scene.outline) {
     canvas.drawPath(scene.outline, createBackingPaint(context, scene.style.outlineColor));

@@ -106,7 +106,7 @@ export const FILTER_SOURCES = {
     float grain = getRandom(floor(p / 1.2));
     float2 hatch = rotatePoint(p + 0.7 * sin(p.yx * 0.09), float2(0.77, 0.64)) / 6;
     float2 lines = saturate(1 - abs(fract(hatch) - 0.5) * 4.4);
-    float graphite = 0.2 * shade * shade + 0.45 * lines.x * smoothstep(0.3, 0.8, shade)
+    float graphite = 0.42 * shade * shade * shade + 0.42 * lines.x * smoothstep(0.3, 0.8, shade)
       + 0.4 * lines.y * smoothstep(0.62, 0.95, shade);
     graphite += smoothstep(0.006, 0.06, getEdge(fine, coarse)) + 0.9 * (1 - smoothstep(0.62, 0.86, coarse.a));
     return mix(float3(0.98, 0.97, 0.94), float3(0.15, 0.15, 0.18), saturate(graphite) * (0.72 + 0.28 * grain));`),

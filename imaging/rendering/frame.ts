@@ -1,4 +1,4 @@
-import { PaintStyle, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { PaintStyle, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
 import type { Rect } from '@/domain/geometry';
 import { createLinearGradient, createPaint } from './drawing';
 import { inflateRect } from './rects';
@@ -12,6 +12,11 @@ const CARD_MARGIN = 38;
 const CAPTION_HEIGHT = 160;
 const CAPTION_PADDING = 22;
 const CARD_RADIUS = 12;
+const MIN_STANDING_HEIGHT = 320;
+const PROBE_DEPTH = 2;
+
+const PROBE_COUNT = 20;
+const MIN_FLAT_FRACTION = 0.35;
 
 export interface InstantFrame {
   card: Rect;
@@ -19,8 +24,18 @@ export interface InstantFrame {
   captionBox: Rect;
 }
 
-export function layOutFrame(subject: Rect): InstantFrame {
-  const center = { x: subject.width / 2, y: subject.height / 2, width: 0, height: 0 };
+/** True for a subject that the photo's lower edge cut off, such as a portrait. */
+function hasFlatBottom(contour: SkPath, { width, height }: Rect): boolean {
+  const coveredCount = Array.from({ length: PROBE_COUNT }).filter((_, index) =>
+    contour.contains((width * (index + 0.5)) / PROBE_COUNT, height - PROBE_DEPTH),
+  ).length;
+  return coveredCount >= MIN_FLAT_FRACTION * PROBE_COUNT && height >= MIN_STANDING_HEIGHT;
+}
+
+/** Centers the subject in the window, or stands it on the window's lower edge if it is cut off. */
+export function layOutFrame(contour: SkPath, subject: Rect): InstantFrame {
+  const y = hasFlatBottom(contour, subject) ? subject.height - WINDOW_SIDE / 2 : subject.height / 2;
+  const center = { x: subject.width / 2, y, width: 0, height: 0 };
   const window = inflateRect(center, WINDOW_SIDE / 2);
   const caption = { ...window, y: window.y + WINDOW_SIDE, height: CAPTION_HEIGHT };
   return {

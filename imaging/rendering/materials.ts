@@ -50,10 +50,10 @@ const MATERIAL_SOURCES: Record<Material, string> = {
   glossy: defineMaterial(`
     float bevel = getBevel(p);
     float inset = silhouette.eval(p).a;
-    float sweep = length((uv - float2(1.25, 1.45)) * float2(0.9, 1));
-    float window = stepSoftly(1.22, 0.004, sweep) * (0.36 - 0.75 * saturate(sweep - 1.22));
-    float streak = 0.2 * getBand(sweep, 1.17, 0.011, 0.006);
-    float4 color = addLayer(float4(0), float3(0.04, 0.06, 0.14), 0.09 * uv.y + 0.1 * (1 - inset) + 0.55 * max(-bevel, 0));
+    float sweep = length(uv - float2(1.9, 2.1)) - 2.32;
+    float window = stepSoftly(0, 0.005, sweep) * (0.46 - 2.1 * sweep);
+    float streak = 0.26 * getBand(sweep, -0.045, 0.008, 0.008) + 0.16 * getBand(sweep, -0.62, 0, 0.1);
+    float4 color = addLayer(float4(0), float3(0.04, 0.06, 0.14), 0.06 * uv.y + 0.08 * (1 - inset) + 0.55 * max(-bevel, 0));
     color = addLayer(color, float3(1), saturate(window) + streak);
     return addLayer(color, float3(1), 3.2 * max(bevel, 0) * getBand(inset, 0.88, 0.02, 0.09));`),
 
@@ -65,7 +65,7 @@ const MATERIAL_SOURCES: Record<Material, string> = {
     float sparkle = step(0.62, random) * saturate((1 - sqrt(star.x) - sqrt(star.y)) * 6);
     float glitter = step(0.975, getRandom(floor(p / 2.5) + 300));
     float3 rainbow = 0.7 + 0.3 * cos(6.283 * (phase + float3(0, 0.33, 0.67)));
-    float4 color = addLayer(float4(0), rainbow, 0.27 + 0.1 * sin(11 * phase));
+    float4 color = addLayer(float4(0), rainbow, 0.22 + 0.09 * sin(11 * phase));
     float shine = 0.3 * getBand(phase, 0.78, 0.02, 0.16) + 0.2 * getBand(phase, 1.5, 0.01, 0.09);
     return addLayer(color, float3(1), shine + sparkle + 0.35 * glitter);`),
 

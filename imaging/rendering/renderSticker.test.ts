@@ -129,3 +129,14 @@ test('a mask of another size than the photo is rejected', () => {
 
   expect(() => renderSticker(photo, mask, DEFAULT_STYLE)).toThrow('must be 8 × 8, received 4 × 4');
 });
+
+test('a subject with a flat bottom stands on the lower edge of the frame’s window', () => {
+  const { photo, mask } = createRectSubject(100, { x: 10, y: 20, width: 80, height: 80 });
+
+  const { frame, subject } = createSceneBuilder(createCutout(photo, mask)).buildScene({
+    ...DEFAULT_STYLE,
+    frame: 'instant',
+  });
+
+  expect(frame.window.y + frame.window.height).toBe(subject.rect.height);
+});

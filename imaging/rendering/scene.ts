@@ -3,7 +3,7 @@ import { clampNumber, type Point, type Rect } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { getVisibleText, MAX_SHADOW_OFFSET } from '@/domain/style';
 import { isDarkColor } from './colors';
-import { createDieCut, getPathBounds, type BorderedShape } from './dieCut';
+import { createDieCut, getPathBounds } from './dieCut';
 import { createPaint, drawImageInRect, type PlacedImage } from './drawing';
 import { drawCard, layOutFrame, type InstantFrame } from './frame';
 import { layOutLabel } from './label';
@@ -50,6 +50,7 @@ export function createSceneBuilder(cutout: SkImage) {
     silhouette: createResourceCache<PlacedImage>(),
   };
   const getScratchSurface = () => caches.scratchSurface.getValue([], createScratchSurface);
+  const getContour = () => subject.getContour(getScratchSurface());
 
   function getText(style: StickerStyle, frame: InstantFrame | null, fonts: TextFonts | null) {
     const text = getVisibleText(style);
@@ -59,7 +60,7 @@ export function createSceneBuilder(cutout: SkImage) {
       text,
       fonts,
       color: !frame && isDarkColor(style.outlineColor) ? LIGHT_INK : DARK_INK,
-      box: frame?.captionBox ?? layOutLabel(subject.getContour(getScratchSurface()), subject.rect),
+      box: frame?.captionBox ?? layOutLabel(getContour(), subject.rect),
       verticalAlignment: frame ? 0.5 : 0,
       maxFontSize: frame ? 0.75 * MAX_FONT_SIZE : MAX_FONT_SIZE,
     };
@@ -68,14 +69,33 @@ export function createSceneBuilder(cutout: SkImage) {
     );
   }
 
-  function blurSilhouette({ frame, outline, textPlate, bodyBounds }: SilhouetteParts) {
+  /** `shapeKey` lists the style fields that the paths depend on. */
+  function getBorders(outlineWidth: number, label: TextBlock | null, shapeKey: unknown[]) {
+    const labelShape = label && {
+      contour: label.contour,
+      borderWidth: Math.max(outlineWidth, LABEL_PLATE_RATIO * label.fontSize),
+    };
+    const labelShapes = labelShape ? [labelShape] : [];
+    const cutPlate = () => createDieCut(getScratchSurface(), labelShapes);
+    const cutOutline = () =>
+      createDieCut(getScratchSurface(), [
+        { contour: getContour(), borderWidth: outlineWidth },
+        ...labelShapes,
+      ]);
+    return {
+      textPlate: label && caches.textPlate.getValue(shapeKey, cutPlate),
+      outline: outlineWidth > 0 ? caches.outline.getValue(shapeKey, cutOutline) : null,
+    };
+  }
+
+  function blurSilhouette(frame: InstantFrame | null, borders: SkPath[], bounds: Rect) {
     return runWithResources((track) => {
       const colorFilter = track(Skia.ColorFilter.MakeBlend(Skia.Color('black'), BlendMode.SrcIn));
       const paint = createPaint(track, { colorFilter });
-      return getScratchSurface().blurShape(bodyBounds, SILHOUETTE_SIGMA, (canvas) => {
+      return getScratchSurface().blurShape(bounds, SILHOUETTE_SIGMA, (canvas) => {
         if (frame) return drawCard(canvas, frame, paint);
         drawImageInRect(canvas, cutout, subject.rect, paint);
-        [outline, textPlate].forEach((path) => path && canvas.drawPath(path, paint));
+        borders.forEach((path) => canvas.drawPath(path, paint));
       });
     });
   }
@@ -83,66 +103,44 @@ export function createSceneBuilder(cutout: SkImage) {
   return {
     /** The scene is valid until the next call. `fonts` is required if the style has text. */
     buildScene(style: StickerStyle, fonts: TextFonts | null = null): Scene {
-      const frame = style.frame === 'instant' ? layOutFrame(subject.rect) : null;
+      const frame = style.frame === 'instant' ? layOutFrame(getContour(), subject.rect) : null;
       const text = getText(style, frame, fonts);
+      // A label is text on the subject, as opposed to a frame's caption.
+      const label = text && !frame && !text.contour.isEmpty() ? text : null;
       const shapeKey = [style.outlineWidth, style.frame, style.text, fonts?.families];
+      const { outline, textPlate } = getBorders(style.outlineWidth, label, shapeKey);
+      const borders = [outline, textPlate].filter((path) => path !== null);
 
-      const labelShapes: BorderedShape[] = [];
-      if (text && !frame && !text.contour.isEmpty()) {
-        const borderWidth = Math.max(style.outlineWidth, LABEL_PLATE_RATIO * text.fontSize);
-        labelShapes.push({ contour: text.contour, borderWidth });
-      }
-      const textPlate =
-        labelShapes.length > 0
-          ? caches.textPlate.getValue(shapeKey, () =>
-              createDieCut(getScratchSurface(), labelShapes),
-            )
-          : null;
-      const outline =
-        style.outlineWidth > 0
-          ? caches.outline.getValue(shapeKey, () =>
-              createDieCut(getScratchSurface(), [
-                {
-                  contour: subject.getContour(getScratchSurface()),
-                  borderWidth: style.outlineWidth,
-                },
-                ...labelShapes,
-              ]),
-            )
-          : null;
-
-      const labelBounds = labelShapes.map(({ contour }) => getPathBounds(contour));
-      const contentBounds = frame?.card ?? uniteRects([subject.rect, ...labelBounds]);
-      const borderBounds = [outline, textPlate].flatMap((path) =>
-        path ? getPathBounds(path) : [],
-      );
+      const contentBounds = label
+        ? uniteRects([subject.rect, getPathBounds(label.contour)])
+        : (frame?.card ?? subject.rect);
+      const borderBounds = borders.filter((path) => !path.isEmpty()).map(getPathBounds);
       const bodyBounds = uniteRects([contentBounds, ...borderBounds]);
 
       const hasShadow = style.shadowOpacity > 0;
-      const parts = { frame, outline, textPlate, bodyBounds };
       const silhouette =
         hasShadow || style.material !== 'none'
-          ? caches.silhouette.getValue(shapeKey, () => blurSilhouette(parts))
+          ? caches.silhouette.getValue(shapeKey, () => blurSilhouette(frame, borders, bodyBounds))
           : null;
       const [x, y] = [style.shadowOffset.x, style.shadowOffset.y].map((offset) =>
         clampNumber(offset, -MAX_SHADOW_OFFSET, MAX_SHADOW_OFFSET),
       );
-      const shadowBounds = offsetRect(
-        inflateRect(bodyBounds, BLUR_EXTENT * SILHOUETTE_SIGMA),
-        x,
-        y,
-      );
-      const paintedBounds = hasShadow ? uniteRects([bodyBounds, shadowBounds]) : bodyBounds;
+      const blurBounds = inflateRect(bodyBounds, BLUR_EXTENT * SILHOUETTE_SIGMA);
 
       return {
-        ...parts,
         style,
         subject,
+        frame,
+        outline,
         text,
+        textPlate,
         silhouette,
         shadowOffset: { x, y },
         contentBounds,
-        paintedBounds,
+        bodyBounds,
+        paintedBounds: hasShadow
+          ? uniteRects([bodyBounds, offsetRect(blurBounds, x, y)])
+          : bodyBounds,
       };
     },
 
@@ -150,7 +148,5 @@ export function createSceneBuilder(cutout: SkImage) {
     dispose: (): void => [subject, ...Object.values(caches)].forEach((part) => part.dispose()),
   };
 }
-
-type SilhouetteParts = Pick<Scene, 'frame' | 'outline' | 'textPlate' | 'bodyBounds'>;
 
 export type SceneBuilder = ReturnType<typeof createSceneBuilder>;

@@ -126,7 +126,7 @@ export function layOutText(scratchSurface: ScratchSurface, request: TextRequest)
   };
 
   const layoutContour = scratchSurface.traceShape(clipRect, GLYPH_TRACE_OPTIONS, paintGlyphs);
-  const ink = getPathBounds(layoutContour);
+  const ink = layoutContour.isEmpty() ? clipRect : getPathBounds(layoutContour);
   layoutContour.dispose();
   const scale = Math.min(
     maxFontSize / LAYOUT_FONT_SIZE,

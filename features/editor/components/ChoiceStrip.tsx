@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { LockBadge } from '@/components/LockBadge';
@@ -12,7 +12,7 @@ import type { StylePreviews } from '@/imaging/rendering/stylePreviews';
 import type { StyleChoice } from '../config/choices';
 import { useStylePreviews } from '../hooks/useStylePreviews';
 
-const TILE_SIDE = 72;
+const TILE_SIDE = 76;
 
 interface ChoiceStripProps<Id extends string> {
   label: string;
@@ -36,8 +36,10 @@ export function ChoiceStrip<Id extends string>({
   const styles = useStyles();
   const isPro = useIsPro();
   const scrollViewRef = useRef<ScrollView>(null);
+  // Thumbnails wait for the layout, so that they do not delay the tab's first frame.
+  const [isLaidOut, setIsLaidOut] = useState(false);
   const previewUris = useStylePreviews(
-    stylePreviews,
+    isLaidOut ? stylePreviews : undefined,
     choices.map(({ previewStyle }) => previewStyle),
   );
 
@@ -54,6 +56,7 @@ export function ChoiceStrip<Id extends string>({
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
+      onLayout={() => setIsLaidOut(true)}
       onContentSizeChange={revealSelection}
       style={styles.scroller}
       contentContainerStyle={styles.row}
