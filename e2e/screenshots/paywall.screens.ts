@@ -68,7 +68,7 @@ test('paywall over the limit', async ({ page }) => {
 
 test('paywall for Pro styling', async ({ page }) => {
   await openApp(page);
-  await seedLibrary(page, [{ stickers: [{ subject: 'dog', style: { outlineWidth: 12 } }] }]);
+  await seedLibrary(page, [{ stickers: [{ subject: 'fish', style: { outlineWidth: 12 } }] }]);
   await editNewestSticker(page);
   await getButton(page, 'Save sticker').click();
   await capturePaywall(page, 'pro-style');
