@@ -20,8 +20,8 @@ export function BenefitList({ isCompact }: { isCompact: boolean }) {
     <View role="list" style={isCompact ? styles.grid : styles.list}>
       {BENEFITS.map(({ id, icon }) => (
         <View key={id} role="listitem" style={[styles.benefit, isCompact && styles.cell]}>
-          <View style={styles.iconCircle}>
-            <Icon name={icon} size={15} color="onPro" />
+          <View style={[styles.iconCircle, isCompact && styles.smallIconCircle]}>
+            <Icon name={icon} size={isCompact ? 12 : 15} color="onPro" />
           </View>
           <Text variant={isCompact ? 'caption' : 'body'} style={styles.label}>
             {t(`paywall.benefit.${id}`)}
@@ -34,9 +34,9 @@ export function BenefitList({ isCompact }: { isCompact: boolean }) {
 
 const useStyles = createThemedStyles((colors) => ({
   list: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  cell: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm },
+  cell: { flexGrow: 1, flexBasis: '40%', gap: 6 },
   iconCircle: {
     width: 28,
     height: 28,
@@ -45,5 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.pro,
   },
+  smallIconCircle: { width: 20, height: 20 },
   label: { flexShrink: 1 },
 }));

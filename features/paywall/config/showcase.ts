@@ -4,6 +4,8 @@ import { DEFAULT_STYLE } from '@/domain/style';
 
 export interface ShowcaseSlot {
   style: StickerStyle;
+  /** The subject's longer side in pixels. Rendering time grows with its square. */
+  subjectSide: number;
   /** The size, and the center's offset from the middle, as fractions of the showcase's height. */
   size: number;
   x: number;
@@ -17,6 +19,7 @@ const SHADOWED_STYLE: StickerStyle = { ...DEFAULT_STYLE, shadowOpacity: 0.3 };
 export const SHOWCASE_SLOTS: ShowcaseSlot[] = [
   {
     style: { ...SHADOWED_STYLE, filterId: 'vivid', outlineWidth: 20 },
+    subjectSide: 384,
     size: 1.08,
     x: 0,
     y: 0,
@@ -24,6 +27,7 @@ export const SHOWCASE_SLOTS: ShowcaseSlot[] = [
   },
   {
     style: { ...SHADOWED_STYLE, filterId: 'duotone', frame: 'instant' },
+    subjectSide: 256,
     size: 0.8,
     x: -0.64,
     y: 0.04,
@@ -31,6 +35,7 @@ export const SHOWCASE_SLOTS: ShowcaseSlot[] = [
   },
   {
     style: { ...SHADOWED_STYLE, filterId: 'comic', outlineWidth: 20, material: 'holo' },
+    subjectSide: 256,
     size: 0.76,
     x: 0.66,
     y: 0.08,

@@ -16,8 +16,10 @@ test('renders an image for each slot, and keeps no file of an earlier paywall', 
     timeout: 30_000,
   });
 
-  for (const uri of result.current) {
-    expect(decodeImage(await services.cacheFiles.readUri(uri)).width()).toBeGreaterThan(300);
+  for (const [index, uri] of result.current.entries()) {
+    expect(decodeImage(await services.cacheFiles.readUri(uri)).width()).toBeGreaterThan(
+      SHOWCASE_SLOTS[index].subjectSide,
+    );
   }
   expect(await services.cacheFiles.hasFile('paywall/earlier.png')).toBe(false);
 });

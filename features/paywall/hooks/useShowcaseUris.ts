@@ -1,14 +1,18 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { useServices } from '@/context/services';
 import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
+import { limitSize } from '@/domain/geometry';
 import { createId } from '@/domain/ids';
-import type { StickerStyle } from '@/domain/records';
 import { hasProStyling } from '@/domain/style';
 import { waitForPaint } from '@/features/editor/utils/waitForPaint';
+import { getImageSize, resizeImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
+import { runWithResources } from '@/imaging/rendering/resources';
+import type { TextFonts } from '@/imaging/rendering/text';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
-import { SHOWCASE_SLOTS } from '../config/showcase';
+import { SHOWCASE_SLOTS, type ShowcaseSlot } from '../config/showcase';
 import { findSubjectPaths, loadSubject } from '../utils/loadSubject';
 
 const CACHE_DIRECTORY = 'paywall';
@@ -16,10 +20,17 @@ const CACHE_DIRECTORY = 'paywall';
 const RENDER_DELAY_MS = 150;
 
 /** The front slot shows the user's own Pro edits, if the draft has any. */
-function listStyles(draft: Draft | null): StickerStyle[] {
-  const [frontStyle, ...otherStyles] = SHOWCASE_SLOTS.map(({ style }) => style);
-  const hasProEdits = draft?.maskPath && hasProStyling(draft.style);
-  return [hasProEdits ? draft.style : frontStyle, ...otherStyles];
+function listSlots(draft: Draft | null): ShowcaseSlot[] {
+  if (!draft?.maskPath || !hasProStyling(draft.style)) return SHOWCASE_SLOTS;
+  const [frontSlot, ...otherSlots] = SHOWCASE_SLOTS;
+  return [{ ...frontSlot, style: draft.style }, ...otherSlots];
+}
+
+function renderSlot(subject: SkImage, slot: ShowcaseSlot, fonts: TextFonts | null): Uint8Array {
+  return runWithResources((track) => {
+    const image = track(resizeImage(subject, limitSize(getImageSize(subject), slot.subjectSide)));
+    return renderSticker(image, image, slot.style, fonts).pngBytes;
+  });
 }
 
 /** Renders the user's sticker in the style of each slot, and returns the URIs that are ready. */
@@ -37,12 +48,11 @@ export function useShowcaseUris(): string[] {
       const paths = findSubjectPaths(draft, stores.library.getState().library);
       const subject = await loadSubject(documentFiles, paths);
       try {
-        for (const style of listStyles(draft)) {
-          const textFonts = await loadTextFonts(fonts, style);
+        for (const slot of listSlots(draft)) {
+          const textFonts = await loadTextFonts(fonts, slot.style);
           if (isCancelled) return;
           const path = `${CACHE_DIRECTORY}/${createId()}.png`;
-          const { pngBytes } = renderSticker(subject, subject, style, textFonts);
-          await cacheFiles.writeBytes(path, pngBytes);
+          await cacheFiles.writeBytes(path, renderSlot(subject, slot, textFonts));
           setUris((readyUris) => [...readyUris, cacheFiles.getUri(path)]);
           // Lets touches through between the images.
           await waitForPaint();

@@ -6,9 +6,10 @@ import { selectStickers } from '@/domain/selectors';
 import { findAlphaBounds } from '@/imaging/alpha';
 import { decodeImage, getImageSize, renderImage } from '@/imaging/images';
 import type { FileStorage } from '@/services/files/FileStorage';
+import { SHOWCASE_SLOTS } from '../config/showcase';
 import { renderArtwork } from './renderArtwork';
 
-const SUBJECT_SIDE = 384;
+const SUBJECT_SIDE = Math.max(...SHOWCASE_SLOTS.map(({ subjectSide }) => subjectSide));
 
 export interface SubjectPaths {
   photoPath: string;
