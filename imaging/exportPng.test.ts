@@ -42,6 +42,15 @@ test('a sticker within the byte limit keeps its exact colors', () => {
   expect(getPixel(256, 256)).toEqual([0xc8, 0x71, 0x37, 255]);
 });
 
+test('the soft edge of a white sticker stays white', () => {
+  const { getPixel } = readImageFile(exportPng(buildDiscFile(1400, 'white'), LIMITS));
+
+  const row = Array.from({ length: 512 }, (_, x) => getPixel(x, 100));
+  const edgePixels = row.filter(([, , , alpha]) => alpha > 0 && alpha < 255);
+  expect(edgePixels).not.toHaveLength(0);
+  expect(Math.min(...edgePixels.map(([red]) => red))).toBeGreaterThan(245);
+});
+
 test('a noisy sticker is reduced to the byte limit', () => {
   const paint = Skia.Paint();
   paint.setShader(Skia.Shader.MakeFractalNoise(0.7, 0.7, 1, 0, 0, 0));

@@ -1,6 +1,8 @@
-import { FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+import { FilterMode, type SkImage } from '@shopify/react-native-skia';
 import type { Size } from '@/domain/geometry';
 import { decodeImage, encodePng, getImageSize, renderImage, resizeImage } from './images';
+import { createImageShader, createPaint, createRuntimeShader } from './rendering/drawing';
+import { runWithResources } from './rendering/resources';
 
 export interface ExportLimits {
   /** The exact length of the longer side. A smaller sticker is enlarged. */
@@ -35,40 +37,29 @@ function scaleSize({ width, height }: Size, longerSide: number): Size {
 
 /** Centers `image` in a PNG of `size`. */
 function encodeQuantizedPng(image: SkImage, size: Size, colorStep: number): Uint8Array {
-  const effect = Skia.RuntimeEffect.Make(QUANTIZE_SHADER);
-  if (!effect) throw new Error('Cannot compile QUANTIZE_SHADER.');
-  const { Decal } = TileMode;
-  const imageShader = image.makeShaderOptions(Decal, Decal, FilterMode.Nearest, MipmapMode.None);
-  const steps = [colorStep, colorStep, colorStep, Math.ceil(colorStep / 4)];
-  const shader = effect.makeShaderWithChildren(steps, [imageShader]);
-  const paint = Skia.Paint();
-  paint.setShader(shader);
-  const result = renderImage(size, (canvas) => {
-    canvas.translate(
-      Math.floor((size.width - image.width()) / 2),
-      Math.floor((size.height - image.height()) / 2),
-    );
-    canvas.drawPaint(paint);
+  return runWithResources((track) => {
+    const x = Math.floor((size.width - image.width()) / 2);
+    const y = Math.floor((size.height - image.height()) / 2);
+    const rect = { ...getImageSize(image), x, y };
+    const steps = [colorStep, colorStep, colorStep, Math.ceil(colorStep / 4)];
+    const imageShader = createImageShader(track, { image, rect }, FilterMode.Nearest);
+    const shader = createRuntimeShader(track, QUANTIZE_SHADER, steps, [imageShader]);
+    const paint = createPaint(track, { shader });
+    return encodePng(track(renderImage(size, (canvas) => canvas.drawRect(rect, paint))));
   });
-  const bytes = encodePng(result);
-  for (const resource of [result, paint, shader, imageShader, effect]) resource.dispose();
-  return bytes;
 }
 
 /** Resizes a sticker, and reduces its color precision only as far as `maxBytes` requires. */
 export function exportPng(pngBytes: Uint8Array, limits: ExportLimits): Uint8Array {
   const { longerSide, isSquare, maxBytes } = limits;
-  const original = decodeImage(pngBytes);
-  const image = resizeImage(original, scaleSize(getImageSize(original), longerSide));
-  original.dispose();
-  const size = isSquare ? { width: longerSide, height: longerSide } : getImageSize(image);
-  try {
+  return runWithResources((track) => {
+    const original = track(decodeImage(pngBytes));
+    const image = track(resizeImage(original, scaleSize(getImageSize(original), longerSide)));
+    const size = isSquare ? { width: longerSide, height: longerSide } : getImageSize(image);
     for (const colorStep of COLOR_STEPS) {
       const bytes = encodeQuantizedPng(image, size, colorStep);
       if (bytes.length <= maxBytes) return bytes;
     }
     throw new Error(`Cannot encode ${size.width} × ${size.height} pixels in ${maxBytes} bytes.`);
-  } finally {
-    image.dispose();
-  }
+  });
 }

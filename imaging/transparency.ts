@@ -1,6 +1,8 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { readAlpha } from './alpha';
 import { decodeImage, encodePng, getImageSize, renderImage } from './images';
+import { createPaint } from './rendering/drawing';
+import { runWithResources } from './rendering/resources';
 
 /** A pixel with at least 1/16 alpha becomes opaque. Fainter ones have too few bits of color. */
 const ALPHA_GAIN = 16;
@@ -20,15 +22,14 @@ const WHITE_MASK_MATRIX = [
 ];
 
 function encodeFilteredImage(image: SkImage, colorMatrix: number[], background: string) {
-  const paint = Skia.Paint();
-  paint.setColorFilter(Skia.ColorFilter.MakeMatrix(colorMatrix));
-  const filteredImage = renderImage(getImageSize(image), (canvas) => {
-    canvas.clear(Skia.Color(background));
-    canvas.drawImage(image, 0, 0, paint);
+  return runWithResources((track) => {
+    const colorFilter = track(Skia.ColorFilter.MakeMatrix(colorMatrix));
+    const filteredImage = renderImage(getImageSize(image), (canvas) => {
+      canvas.clear(Skia.Color(background));
+      canvas.drawImage(image, 0, 0, createPaint(track, { colorFilter }));
+    });
+    return encodePng(track(filteredImage));
   });
-  const bytes = encodePng(filteredImage);
-  filteredImage.dispose();
-  return bytes;
 }
 
 /** Returns the fraction of the image's area that its alpha leaves uncovered, from 0 to 1. */

@@ -14,15 +14,14 @@ export function readImageSize(uri: string): Promise<Size> {
 }
 
 async function encodeBitmap(bitmap: ImageBitmap, { width, height }: Size, format: PhotoFormat) {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const canvas = new OffscreenCanvas(width, height);
   // The option selects a CPU canvas, which is faster to encode than a GPU one.
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`Cannot allocate a ${width} × ${height} canvas.`);
   context.imageSmoothingQuality = 'medium';
   context.drawImage(bitmap, 0, 0, width, height);
-  // `toBlob` waits for idle time, which can take a second while a spinner runs.
-  const response = await fetch(canvas.toDataURL(MIME_TYPES[format], JPEG_QUALITY));
-  return new Uint8Array(await response.arrayBuffer());
+  const blob = await canvas.convertToBlob({ type: MIME_TYPES[format], quality: JPEG_QUALITY });
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 export async function decodeBrowserPhoto(uri: string, maxSide = Infinity): Promise<DecodedPhoto> {

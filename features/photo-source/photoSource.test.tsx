@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Button } from '@/components/Button';
 import { createEditDraft, createSourceDraft } from '@/services/photos/draftFiles';
 import { buildPhotoFile } from '@/test/photoFixtures';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { loadAppWithSticker } from '@/test/savedSticker';
 import { useLaunchRecovery } from './hooks/useLaunchRecovery';
@@ -20,11 +21,6 @@ let app;
 let photos;
 
 const getDraft = () => app.stores.draft.getState().draft;
-
-async function pressButton(name) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 async function launchApp() {
   const { navigationRef } = await renderScreen(app.services, 'Shelf');

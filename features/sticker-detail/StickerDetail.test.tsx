@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { readImageFile } from '@/test/photoFixtures';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { loadAppWithSticker } from '@/test/savedSticker';
 
@@ -10,11 +11,6 @@ jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null 
 jest.mock('@/features/placement/StickerPlacement', () => ({ StickerPlacement: () => null }));
 
 const CREATED_AT = new Date(2027, 0, 8, 14, 3, 22).getTime();
-
-async function pressControl(name, role = 'button') {
-  const control = screen.getByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
 
 async function renderDetail({ stickerFields = {}, photoFields = {}, hasOriginal = true } = {}) {
   const app = await loadAppWithSticker({ createdAt: CREATED_AT, ...stickerFields }, photoFields);
@@ -36,7 +32,7 @@ describe('sharing', () => {
   test('Share sends the saved PNG, named after its date', async () => {
     const { sharing, services, sticker } = await renderDetail();
 
-    await pressControl('Share');
+    await pressButton('Share');
 
     const bytes = await services.documentFiles.readBytes(sticker.pngPath);
     expect(sharing.sharedFiles).toEqual([{ fileName: 'Peelcam 2027-01-08 14.03.22.png', bytes }]);
@@ -46,7 +42,7 @@ describe('sharing', () => {
     const style = { ...DEFAULT_STYLE, text: 'Good boy' };
     const { sharing } = await renderDetail({ stickerFields: { style } });
 
-    await pressControl('Share');
+    await pressButton('Share');
 
     expect(sharing.sharedFiles[0].fileName).toBe('Good boy.png');
   });
@@ -55,7 +51,7 @@ describe('sharing', () => {
     const { services, sticker } = await renderDetail();
     await services.documentFiles.removeFile(sticker.pngPath);
 
-    await pressControl('Share');
+    await pressButton('Share');
 
     expect(screen.getByText(/image isn’t on this device/)).toBeOnTheScreen();
   });
@@ -63,7 +59,7 @@ describe('sharing', () => {
   test('Copy puts the PNG on the clipboard and says so', async () => {
     const { sharing } = await renderDetail();
 
-    await pressControl('Copy');
+    await pressButton('Copy');
 
     expect(sharing.copiedFiles).toHaveLength(1);
     expect(screen.getByText(/^Copied/)).toBeOnTheScreen();
@@ -76,9 +72,9 @@ describe('sharing', () => {
   ])('exporting %s to Photos saves a PNG of %i px', async (sizeName, side) => {
     const { sharing } = await renderDetail();
 
-    await pressControl('Export');
-    await pressControl(sizeName, 'radio');
-    await pressControl('Save to Photos');
+    await pressButton('Export');
+    fireEvent.press(screen.getByRole('radio', { name: sizeName }));
+    await pressButton('Save to Photos');
 
     expect(readImageFile(sharing.savedFiles[0].bytes).size).toEqual({ width: side, height: side });
   });
@@ -86,8 +82,8 @@ describe('sharing', () => {
   test('exporting to Files opens the share sheet', async () => {
     const { sharing } = await renderDetail();
 
-    await pressControl('Export');
-    await pressControl('Save to Files');
+    await pressButton('Export');
+    await pressButton('Save to Files');
 
     expect([sharing.sharedFiles.length, sharing.savedFiles.length]).toEqual([1, 0]);
   });
@@ -96,9 +92,9 @@ describe('sharing', () => {
     const { sharing, services } = await renderDetail();
     sharing.photosAccess = 'denied';
 
-    await pressControl('Export');
-    await pressControl('Save to Photos');
-    await pressControl('Open Settings');
+    await pressButton('Export');
+    await pressButton('Save to Photos');
+    await pressButton('Open Settings');
 
     expect(services.photos.openSettings).toHaveBeenCalled();
   });
@@ -111,7 +107,7 @@ describe('editing', () => {
       stickerFields: { style },
     });
 
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     const { draft } = stores.draft.getState();
     const { readBytes } = services.documentFiles;
@@ -124,7 +120,7 @@ describe('editing', () => {
   test('without the original, Edit says why and starts no draft', async () => {
     const { stores } = await renderDetail({ hasOriginal: false });
 
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     expect(screen.getByText('Can’t edit this sticker')).toBeOnTheScreen();
     expect(stores.draft.getState().draft).toBeNull();
@@ -133,7 +129,7 @@ describe('editing', () => {
   test('Place on camera opens Placement for the sticker', async () => {
     const { navigationRef, sticker } = await renderDetail();
 
-    await pressControl('Place on camera');
+    await pressButton('Place on camera');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Placement',
@@ -146,7 +142,7 @@ describe('the original photo', () => {
   test('it is shown with the date taken', async () => {
     await renderDetail({ photoFields: { takenAt: new Date(2022, 1, 16, 12, 55).getTime() } });
 
-    await pressControl('View original');
+    await pressButton('View original');
 
     expect(screen.getByText('Taken Feb 16, 2022, 12:55 PM')).toBeOnTheScreen();
   });
@@ -161,8 +157,8 @@ describe('the original photo', () => {
   test('another sticker starts from the same photo record, without a mask', async () => {
     const { stores, sourcePhoto, getRouteName } = await renderDetail();
 
-    await pressControl('View original');
-    await pressControl('Make another sticker');
+    await pressButton('View original');
+    await pressButton('Make another sticker');
 
     expect(getRouteName()).toBe('Cutout');
     expect(stores.draft.getState().draft).toMatchObject({
@@ -177,8 +173,8 @@ describe('deleting', () => {
   test('a confirmed deletion removes the sticker and leaves the screen', async () => {
     const { getLibrary, sticker, getRouteName } = await renderDetail();
 
-    await pressControl('Delete sticker');
-    await pressControl('Delete');
+    await pressButton('Delete sticker');
+    await pressButton('Delete');
 
     expect(getLibrary().stickers.get(sticker.id).deleted).toBe(true);
     expect(getRouteName()).toBe('Shelf');
@@ -187,8 +183,8 @@ describe('deleting', () => {
   test('a canceled deletion keeps the sticker', async () => {
     const { getLibrary, sticker } = await renderDetail();
 
-    await pressControl('Delete sticker');
-    await pressControl('Cancel');
+    await pressButton('Delete sticker');
+    await pressButton('Cancel');
 
     expect(getLibrary().stickers.get(sticker.id).deleted).toBe(false);
   });

@@ -11,10 +11,11 @@ import type { DecodedPhoto, PhotoFormat } from './PhotoService';
 
 export type DraftServices = Pick<AppServices, 'documentFiles' | 'photos'>;
 
-/** Less is a screenshot's rounded corners, which are not a cutout. */
+/** A smaller transparent fraction, such as a screenshot's rounded corners, is not a cutout. */
 const MIN_MASK_TRANSPARENCY = 0.02;
 const ALPHA_PROBE_SIDE = 128;
 
+/** Returns the photo's transparent fraction, measured on a small copy. */
 export async function probeTransparency(photo: DecodedPhoto): Promise<number> {
   return measureTransparency(await photo.encodeImage(limitSize(photo, ALPHA_PROBE_SIDE), 'png'));
 }

@@ -13,7 +13,7 @@ export function createDeviceSegmentation(storage: StorageServices): Segmentation
   const portableSegmentation = createPortableSegmentation(storage);
   const runGuarded = createCrashGuard(keyValueStorage);
 
-  /** ML Kit crashes the process on some Android 16 phones. Vision has no such fault. */
+  /** ML Kit is known to crash the process on some Android 16 phones. */
   async function callModule<Result>(task: () => Promise<Result>): Promise<Result | null> {
     return Platform.OS === 'android' ? runGuarded(task) : task();
   }

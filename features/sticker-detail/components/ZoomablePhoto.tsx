@@ -1,101 +1,94 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants';
-import type { Point, Size } from '@/domain/geometry';
-import { clampOffset, FITTED_ZOOM, MAX_SCALE, scaleZoom } from '../utils/photoZoom';
+import { fitRect, type Size } from '@/domain/geometry';
+import { useViewport } from '@/features/cutout/hooks/useViewport';
 
-const BUTTON_ZOOM_FACTOR = 2;
-const DOUBLE_TAP_SCALE = 3;
-const UNMEASURED_SIZE = { width: 1, height: 1 };
+const PAN_FINGER_COUNT = 1;
 
-/** Zooms with a pinch, a double tap or its buttons, and pans with a drag. */
-export function ZoomablePhoto({ uri, onError }: { uri: string; onError(): void }) {
+interface ZoomablePhotoProps {
+  uri: string;
+  onError(): void;
+}
+
+function PhotoStage({ uri, onError, stageSize }: ZoomablePhotoProps & { stageSize: Size }) {
   const { t } = useTranslation();
-  const [photo, setPhoto] = useState<Size>(UNMEASURED_SIZE);
-  const [viewport, setViewport] = useState<Size>(UNMEASURED_SIZE);
-  const zoom = useSharedValue(FITTED_ZOOM);
-  const center = { x: viewport.width / 2, y: viewport.height / 2 };
-
-  const getScaledZoom = (factor: number, focus: Point) => {
-    'worklet';
-    return clampOffset(scaleZoom(zoom.get(), factor, focus, viewport), photo, viewport);
-  };
-
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      zoom.set(getScaledZoom(scaleChange, { x: focalX, y: focalY }));
-    }),
-    Gesture.Pan()
-      .averageTouches(true)
-      .onChange(({ changeX, changeY }) => {
-        const { x, y, scale } = zoom.get();
-        zoom.set(clampOffset({ x: x + changeX, y: y + changeY, scale }, photo, viewport));
-      }),
-    Gesture.Tap()
-      .numberOfTaps(2)
-      .maxDistance(SPACING.xl)
-      .onStart(({ x, y }) => {
-        const factor = zoom.get().scale > 1 ? 1 / MAX_SCALE : DOUBLE_TAP_SCALE;
-        zoom.set(withTiming(getScaledZoom(factor, { x, y })));
-      }),
+  const [photoSize, setPhotoSize] = useState(stageSize);
+  // The view is laid out at its fitted size: one of 4096 points would exceed a GPU texture.
+  const fittedSize = useMemo(() => {
+    const { width, height } = fitRect(photoSize, { ...stageSize, x: 0, y: 0 });
+    return { width, height };
+  }, [photoSize, stageSize]);
+  const { viewport, gesture, isZoomed, toggleZoom } = useViewport(
+    fittedSize,
+    stageSize,
+    PAN_FINGER_COUNT,
   );
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(SPACING.xl)
+    .runOnJS(true)
+    .onStart(toggleZoom);
 
   const zoomStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = zoom.get();
+    const { x, y, scale } = viewport.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
   return (
-    <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
-      <GestureDetector gesture={gesture}>
-        <View style={styles.layer} collapsable={false}>
+    <>
+      <GestureDetector gesture={Gesture.Simultaneous(gesture, doubleTap)}>
+        <View style={StyleSheet.absoluteFill} collapsable={false}>
           <Animated.View
             accessible
             role="img"
             aria-label={t('detail.original.title')}
-            style={[styles.layer, zoomStyle]}
+            style={[styles.photo, fittedSize, zoomStyle]}
           >
             <Image
               source={uri}
               contentFit="contain"
               cachePolicy="none"
               allowDownscaling={false}
-              onLoad={({ source: { width, height } }) => setPhoto({ width, height })}
+              onLoad={({ source: { width, height } }) => setPhotoSize({ width, height })}
               onError={onError}
-              style={styles.layer}
+              style={StyleSheet.absoluteFill}
             />
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="zoom-out"
-          label={t('detail.original.zoomOut')}
-          onPress={() => zoom.set(withTiming(getScaledZoom(1 / BUTTON_ZOOM_FACTOR, center)))}
-        />
-        <IconButton
-          icon="zoom-in"
-          label={t('detail.original.zoomIn')}
-          onPress={() => zoom.set(withTiming(getScaledZoom(BUTTON_ZOOM_FACTOR, center)))}
-        />
-      </View>
+      <IconButton
+        icon={isZoomed ? 'minimize-2' : 'zoom-in'}
+        label={t(isZoomed ? 'detail.original.zoomOut' : 'detail.original.zoomIn')}
+        onPress={toggleZoom}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+/** Zooms with a pinch, a double tap or its button, and pans with a drag. */
+export function ZoomablePhoto(props: ZoomablePhotoProps) {
+  const [stageSize, setStageSize] = useState<Size>({ width: 0, height: 0 });
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setStageSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {stageSize.height > 0 && <PhotoStage {...props} stageSize={stageSize} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
-  layer: { flex: 1 },
-  buttons: {
-    position: 'absolute',
-    right: SPACING.md,
-    bottom: SPACING.md,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-  },
+  stage: { flex: 1, overflow: 'hidden' },
+  photo: { transformOrigin: 'top left' },
+  button: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });
