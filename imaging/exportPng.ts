@@ -1,6 +1,7 @@
 import { FilterMode, type SkImage } from '@shopify/react-native-skia';
 import type { Size } from '@/domain/geometry';
 import { decodeImage, encodePng, getImageSize, renderImage, resizeImage } from './images';
+import { createImageFromPixels, readPixels } from './pixels';
 import { createImageShader, createPaint, createRuntimeShader } from './rendering/drawing';
 import { runWithResources } from './rendering/resources';
 
@@ -53,7 +54,8 @@ function encodeQuantizedPng(image: SkImage, size: Size, colorStep: number): Uint
 export function exportPng(pngBytes: Uint8Array, limits: ExportLimits): Uint8Array {
   const { longerSide, isSquare, maxBytes } = limits;
   return runWithResources((track) => {
-    const original = track(decodeImage(pngBytes));
+    // A decoded PNG may not be premultiplied, and resampling it would then darken its edges.
+    const original = track(createImageFromPixels(readPixels(track(decodeImage(pngBytes)))));
     const image = track(resizeImage(original, scaleSize(getImageSize(original), longerSide)));
     const size = isSquare ? { width: longerSide, height: longerSide } : getImageSize(image);
     for (const colorStep of COLOR_STEPS) {

@@ -17,6 +17,8 @@ jest.mock('@/features/shelf/CameraShelf', () => ({ CameraShelf: () => <MockShelf
 jest.mock('@/features/cutout/CutoutWorkspace', () => ({ CutoutWorkspace: () => null }));
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
 
+jest.useFakeTimers();
+
 let app;
 let photos;
 

@@ -10,6 +10,8 @@ jest.mock('@/features/cutout/CutoutWorkspace', () => ({ CutoutWorkspace: () => n
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
 jest.mock('@/features/placement/StickerPlacement', () => ({ StickerPlacement: () => null }));
 
+jest.useFakeTimers();
+
 const CREATED_AT = new Date(2027, 0, 8, 14, 3, 22).getTime();
 
 async function renderDetail({ stickerFields = {}, photoFields = {}, hasOriginal = true } = {}) {
