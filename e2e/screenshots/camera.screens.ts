@@ -12,7 +12,7 @@ test('studio', async ({ page }) => {
   await captureScreen(page, 'studio');
 
   await page.getByRole('radio', { name: 'Custom color' }).first().click();
-  await page.getByRole('slider', { name: 'Hue' }).click({ position: { x: 210, y: 22 } });
+  await page.getByRole('slider', { name: 'Hue' }).click({ position: { x: 150, y: 22 } });
   await captureScreen(page, 'studio-custom-color');
   await getButton(page, 'Done').click();
 
