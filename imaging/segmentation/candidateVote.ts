@@ -4,7 +4,8 @@ export type CueWeights = Partial<Cues>;
 
 /** A candidate that scores this much less than the best one has 1/e of its votes. */
 const TEMPERATURE = 1;
-const VOTE_THRESHOLD = 0.45;
+/** Below one half, because a missing part spoils a sticker more than an extra one does. */
+const VOTE_THRESHOLD = 0.4;
 
 export function scoreCues(cues: Cues, weights: CueWeights): number {
   const names = Object.keys(weights) as (keyof Cues)[];

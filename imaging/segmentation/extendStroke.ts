@@ -18,8 +18,7 @@ export interface StrokeExtension extends Labeling {
   editablePixels: Uint8Array;
 }
 
-/** The log odds in favor of painting a pixel under the brush. An edge can outweigh them. */
-const BRUSH_PRIOR = 1;
+
 /** Pixels are free within this many brush radii of the center line, whatever their region. */
 const VICINITY_RADII = 2;
 /** The share of the brush radius that starts as painted, and so trains the color model. */
@@ -28,6 +27,7 @@ const CORE_RADII = 0.5;
 const FIXED_RADIUS = 1;
 /** In raster pixels. It covers the soft rim of the old mask, which would remain as a seam. */
 const SEAM_RADIUS = 4;
+/** The band is this much wider than a subject's, to take in slivers beside the old boundary. */
 const BAND_GROWTH = 2;
 
 function getVicinityCorners({ points, radius }: BrushStroke, photoSize: Size) {
@@ -77,7 +77,7 @@ export async function extendStroke(
     {
       freePixels,
       anchorPixels: centerLine,
-      getPrior: (pixel) => (vicinity.distances[pixel] <= brushRadius ? BRUSH_PRIOR : 0),
+      isUnderBrush: (pixel) => vicinity.distances[pixel] <= brushRadius,
     },
   );
 

@@ -18,7 +18,7 @@ const MAX_SEED_PIXEL_COUNT = 16;
 /** Above 1, one strong edge separates more than many weak ones, such as those of fur. */
 const EDGE_EXPONENT = 3;
 const STEP_COST = 0.1;
-const NEUTRAL_AFFINITY = 0.45;
+const NEUTRAL_AFFINITY = 0.4;
 /** The radial term stops falling at this multiple of the radius. */
 const MAX_RADIUS_MULTIPLE = 4;
 

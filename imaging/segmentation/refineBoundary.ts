@@ -1,6 +1,7 @@
 import type { Rect } from '@/domain/geometry';
 import type { Analysis } from './analysis';
 import { cutBoundary } from './boundaryCut';
+import { createBrushPrior } from './brushPrior';
 import { convertToLab } from './colorSpace';
 import { getLocalLogOdds } from './localColorModel';
 import { findSmallComponents } from './morphology';
@@ -15,10 +16,10 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 
 const DETAIL_PIXEL_COUNT = 60_000;
 /** How far the boundary may move, in pixels of the analysis. */
-const BAND_RADIUS = 3;
+const BAND_RADIUS = 2.5;
 const MAX_BAND_RADIUS = 10;
 /** The log odds in favor of the label that a pixel's region has. */
-const LABEL_PRIOR = 0.3;
+const LABEL_PRIOR = 0.7;
 /** A component with a smaller share of the viewport is a speck or a pinhole. */
 const MIN_COMPONENT_SHARE = 0.004;
 
@@ -37,22 +38,24 @@ interface Trimap {
   freePixels: readonly number[];
   /** The pixels that the user pointed at. Their component is never a speck. */
   anchorPixels: readonly number[];
-  /** Returns extra log odds of label 1 at a free pixel. */
-  getPrior?: (pixel: number) => number;
+  /** Returns whether a pixel is under a brush that has `anchorPixels` as its center line. */
+isUnderBrush?: (pixel: number) => boolean;
 }
 
 /** Moves the boundary to the photo's edges, and removes specks and pinholes, in place. */
 export async function refineBoundary(
   photo: PixelSource,
   { viewport, labels }: Labeling,
-  { freePixels, anchorPixels, getPrior = () => 0 }: Trimap,
+  { freePixels, anchorPixels, isUnderBrush }: Trimap,
 ): Promise<void> {
   await yieldToEventLoop();
   const image = convertToLab(photo.readPixels(viewport), viewport);
   const logOdds = getLocalLogOdds(image, labels, freePixels);
-  for (let index = 0; index < freePixels.length; index++) {
+  const getBrushLogOdds = createBrushPrior(image, anchorPixels);
+for (let index = 0; index < freePixels.length; index++) {
     const pixel = freePixels[index];
-    logOdds[index] += getPrior(pixel) + (labels[pixel] ? LABEL_PRIOR : -LABEL_PRIOR);
+    logOdds[index] += labels[pixel] ? LABEL_PRIOR : -LABEL_PRIOR;
+if (isUnderBrush?.(pixel)) logOdds[index] += getBrushLogOdds(pixel);
   }
   await yieldToEventLoop();
   cutBoundary(image, labels, freePixels, logOdds);

@@ -1,9 +1,9 @@
 import { SIDES, type Analysis } from './analysis';
-import { createCueMeter } from './candidateCues';
+import { createCueMeter, type Cues } from './candidateCues';
 import { combineCandidates, scoreCues, type CueWeights } from './candidateVote';
 import { createSeeds } from './positionPrior';
 import { proposeExtensions } from './strokeCandidates';
-import { readPaintedPixels, traceCenterLine, type StrokeRequest } from './strokes';
+import { readPaintedPixels, traceCenterLine, type BrushStroke, type StrokeRequest } from './strokes';
 
 const KEEP_WEIGHTS: CueWeights = {
   gapLength: -5,
@@ -22,6 +22,13 @@ const ERASE_WEIGHTS: CueWeights = {
 
 /** No region farther from the stroke changes. The unit is √(photo area). */
 const MAX_REACH = 0.45;
+/** An Erase stroke corrects a part of the mask, so it never extends to more than this share. */
+const MAX_ERASED_SHARE = 0.4;
+
+function scoreExtension(cues: Cues, mode: BrushStroke['mode']): number {
+  if (mode === 'keep') return scoreCues(cues, KEEP_WEIGHTS);
+  return cues.unpaintedShare > MAX_ERASED_SHARE ? -Infinity : scoreCues(cues, ERASE_WEIGHTS);
+}
 
 function findPaintedRegions(
   { graph, pixelRegions }: Analysis,
@@ -53,9 +60,6 @@ export function selectStrokeRegions(analysis: Analysis, request: StrokeRequest):
   const backgroundRegions = mode === 'keep' ? SIDES.flatMap((side) => frameRegions[side]) : [];
   const candidates = proposeExtensions(analysis, seeds, { painted, blocked }, backgroundRegions);
   const cues = candidates.map(createCueMeter(analysis, seeds.distances, painted));
-  const weights = mode === 'keep' ? KEEP_WEIGHTS : ERASE_WEIGHTS;
-  return combineCandidates(
-    candidates,
-    cues.map((candidateCues) => scoreCues(candidateCues, weights)),
-  );
+  const scores = cues.map((candidateCues) => scoreExtension(candidateCues, mode));
+  return scores.some(Number.isFinite) ? combineCandidates(candidates, scores) : new Uint8Array(painted.length);
 }

@@ -31,9 +31,9 @@ uniform shader photo;
 uniform shader inside;
 uniform shader outside;
 
-const float MIN_SQUARED_CONTRAST = 0.015;
-const float COLOR_WEIGHT = 0.6;
-const float SHARPNESS = 3.0;
+const float MIN_SQUARED_CONTRAST = 0.03;
+const float SHAPE_GAIN = 4.0;
+const float SHAPE_CUBIC_GAIN = 16.0;
 
 half4 main(float2 position) {
   float4 insideSample = inside.eval(position);
@@ -43,15 +43,17 @@ half4 main(float2 position) {
   float3 insideColor = insideSample.rgb / (insideSample.a + 0.001);
   float3 outsideColor = outsideSample.rgb / (outsideSample.a + 0.001);
 
-  // Both terms run from -0.5 outside to 0.5 inside.
+  // Both estimates run from -0.5 outside to 0.5 inside.
   float shape = insideSample.a / (insideSample.a + outsideSample.a + 0.001) - 0.5;
   float3 axis = insideColor - outsideColor;
   float3 offset = color - 0.5 * (insideColor + outsideColor);
-  float projection = dot(offset, axis) / (dot(axis, axis) + MIN_SQUARED_CONTRAST);
+  float contrast = dot(axis, axis);
+  float mixture = clamp(dot(offset, axis) / (contrast + 0.0001), -0.8, 0.8);
 
-  float nearness = 1.0 - 4.0 * shape * shape;
-  float evidence = shape + COLOR_WEIGHT * nearness * clamp(projection, -0.5, 0.5);
-  return half4(saturate(0.5 + SHARPNESS * evidence));
+  // The cubic lets color decide at the boundary, and outweighs it farther away.
+  float colorCoverage = mixture + SHAPE_CUBIC_GAIN * shape * shape * shape;
+  float confidence = contrast / (contrast + MIN_SQUARED_CONTRAST);
+  return half4(saturate(0.5 + mix(SHAPE_GAIN * shape, colorCoverage, confidence)));
 }`;
 
 function blurLabeledPixels(raster: SkImage, labels: Uint8Array): SkImage {

@@ -1,0 +1,28 @@
+import type { LabImage } from './colorSpace';
+
+const MAX_SAMPLE_COUNT = 8;
+/** The log odds for a pixel of exactly a sample's color. It outweighs the color models. */
+const MAX_LOG_ODDS = 7;
+/** The color difference at which the log odds fall to 1/e. */
+const COLOR_TOLERANCE = 30;
+
+/**
+ * Returns a function that gives the log odds of painting a pixel under the brush. The brush
+ * paints its full width on the colors of its center line, and spares the colors beside them.
+ *
+ * Olsen and Harris, "Edge-Respecting Brushes", UIST 2008.
+ */
+export function createBrushPrior({ l, a, b }: LabImage, centerLine: readonly number[]) {
+  const step = Math.ceil(centerLine.length / MAX_SAMPLE_COUNT);
+  const samples = centerLine.filter((_, index) => index % step === 0);
+  return function getBrushLogOdds(pixel: number): number {
+    let minDifference = Infinity;
+    for (let index = 0; index < samples.length; index++) {
+      const dl = l[pixel] - l[samples[index]];
+      const da = a[pixel] - a[samples[index]];
+      const db = b[pixel] - b[samples[index]];
+      minDifference = Math.min(minDifference, dl * dl + da * da + db * db);
+    }
+    return MAX_LOG_ODDS * Math.exp(-minDifference / COLOR_TOLERANCE ** 2);
+  };
+}
