@@ -4,7 +4,12 @@ import type { RenderedSticker } from '@/domain/renderedSticker';
 import { encodePng, renderImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { createPortableSegmenter } from '@/imaging/segmentation';
-import { loadSamplePhoto, SAMPLE_PHOTOS, type SampleName } from './samples/samplePhotos';
+import {
+  loadSamplePhoto,
+  SAMPLE_PHOTOS,
+  SAMPLE_STROKES,
+  type SampleName,
+} from './samples/samplePhotos';
 
 /** A sample photo's subject, or a disc of one hex color, which is faster to make. */
 export type SeedSubject = SampleName | `#${string}`;
@@ -29,9 +34,15 @@ function drawDisc(color: string): { photo: SkImage; mask: SkImage } {
 async function segmentSample(name: SampleName): Promise<{ photo: SkImage; mask: SkImage }> {
   const photo = await loadSamplePhoto(name);
   const segmenter = createPortableSegmenter(photo);
-  const mask = await segmenter.segmentSubject(SAMPLE_PHOTOS[name].subjectPoint);
-  segmenter.dispose();
+  let mask = await segmenter.segmentSubject(SAMPLE_PHOTOS[name].subjectPoint);
   if (!mask) throw new Error(`The segmenter found no subject in sample "${name}".`);
+  const strokes = SAMPLE_STROKES[name] ?? [];
+  for (const [index, stroke] of strokes.entries()) {
+    const previousMask: SkImage = mask;
+    mask = await segmenter.snapStroke(previousMask, stroke, strokes.slice(0, index));
+    previousMask.dispose();
+  }
+  segmenter.dispose();
   return { photo, mask };
 }
 

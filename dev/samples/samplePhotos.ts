@@ -1,5 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
+import type { BrushStroke } from '@/imaging/segmentation';
 
 /** `subjectPoint` is a pixel on the photo's subject. */
 export const SAMPLE_PHOTOS = {
@@ -15,6 +16,22 @@ export const SAMPLE_PHOTOS = {
 };
 
 export type SampleName = keyof typeof SAMPLE_PHOTOS;
+
+function createStroke(mode: BrushStroke['mode'], ...points: [number, number][]): BrushStroke {
+  return { mode, points: points.map(([x, y]) => ({ x, y })), radius: 6 };
+}
+
+/** The snapped strokes that finish a sample's cutout after the press. */
+export const SAMPLE_STROKES: Partial<Record<SampleName, BrushStroke[]>> = {
+  balloon: [createStroke('keep', [258, 395], [258, 418])],
+  cat: [createStroke('keep', [385, 185], [400, 205])],
+  coffee: [createStroke('erase', [95, 305], [135, 362], [200, 394])],
+  cocktail: [
+    createStroke('keep', [250, 372], [250, 440]),
+    createStroke('keep', [225, 443], [275, 443]),
+    createStroke('keep', [264, 186], [288, 74]),
+  ],
+};
 
 export const SAMPLE_NAMES = Object.keys(SAMPLE_PHOTOS) as SampleName[];
 

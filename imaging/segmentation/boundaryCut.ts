@@ -1,13 +1,18 @@
-import type { LabImage } from './colorSpace';
+import { createDifferenceMeter, type LabImage } from './colorSpace';
 import { createGraph } from './graph';
 import { findMinCut } from './minCut';
 
-const COST_SCALE_PX = 16;
+/** Costs are integers in units of 1 / COST_SCALE. */
+const COST_SCALE = 16;
 /** The cost of separating two adjacent pixels of equal color. */
 const PIXEL_SMOOTHNESS = 4;
 /** The share of that cost which remains on the strongest edge. */
 const MIN_PAIR_COST = 0.05;
+/** The cost falls to 1/e at this multiple of the mean squared color difference. */
 const CONTRAST_SCALE = 2;
+/** The costs are tabulated, with this many levels per factor of 1/e. */
+const LEVELS_PER_DECAY = 32;
+const MAX_LEVEL = 255;
 
 /** One of each opposite pair of the 8 neighbors, as [dx, dy]. */
 const NEIGHBOR_OFFSETS = [
@@ -17,16 +22,15 @@ const NEIGHBOR_OFFSETS = [
   [-1, 1],
 ];
 
-function estimateMeanContrast({ width, l, a, b }: LabImage, pixels: readonly number[]): number {
+/** Returns the squared color difference per cost level, from the pairs at `pixels`. */
+function getLevelSize(image: LabImage, pixels: readonly number[]): number {
+  const getSquaredDifference = createDifferenceMeter(image);
   let sum = 0;
-  let count = 0;
-  for (let index = 0; index < pixels.length; index += 3, count++) {
-    const pixel = pixels[index];
-    const neighbor = Math.max(0, pixel - (index % 2 ? 1 : width));
-    sum +=
-      (l[pixel] - l[neighbor]) ** 2 + (a[pixel] - a[neighbor]) ** 2 + (b[pixel] - b[neighbor]) ** 2;
+  for (let index = 0; index < pixels.length; index++) {
+    const step = index % 2 ? 1 : image.width;
+    sum += getSquaredDifference(pixels[index], Math.max(0, pixels[index] - step));
   }
-  return sum / count + 4;
+  return Math.ceil((CONTRAST_SCALE * sum) / pixels.length / LEVELS_PER_DECAY) || 1;
 }
 
 /**
@@ -42,27 +46,25 @@ export function cutBoundary(
   freePixels: readonly number[],
   logOdds: Float32Array,
 ): void {
-  const { width, height, l, a, b } = image;
+  const { width, height } = image;
   const nodes = new Int32Array(labels.length).fill(-1);
   freePixels.forEach((pixel, node) => (nodes[pixel] = node));
-  const preferences = new Int32Array(logOdds.map((odds) => COST_SCALE_PX * odds));
-  const contrastUnit = Math.ceil((CONTRAST_SCALE * estimateMeanContrast(image, freePixels)) / 32);
+  const preferences = new Int32Array(logOdds.map((odds) => COST_SCALE * odds));
+  const getSquaredDifference = createDifferenceMeter(image);
+  const levelSize = getLevelSize(image, freePixels);
   const endpoints: number[] = [];
   const capacities: number[] = [];
 
   for (const [dx, dy] of NEIGHBOR_OFFSETS) {
     const step = dy * width + dx;
-    const maxCost = (COST_SCALE_PX * PIXEL_SMOOTHNESS) / Math.hypot(dx, dy);
+    const maxCost = (COST_SCALE * PIXEL_SMOOTHNESS) / Math.hypot(dx, dy);
     const costs = Int32Array.from(
-      { length: 256 },
-      (_, level) => maxCost * (MIN_PAIR_COST + Math.exp(-level / 32)),
+      { length: MAX_LEVEL + 1 },
+      (_, level) => maxCost * (MIN_PAIR_COST + Math.exp(-level / LEVELS_PER_DECAY)),
     );
     const getPairCost = (pixel: number, neighbor: number) => {
-      const dl = l[pixel] - l[neighbor];
-      const da = a[pixel] - a[neighbor];
-      const db = b[pixel] - b[neighbor];
-      const level = ((dl * dl + da * da + db * db) / contrastUnit) | 0;
-      return costs[level < 255 ? level : 255];
+      const level = (getSquaredDifference(pixel, neighbor) / levelSize) | 0;
+      return costs[level < MAX_LEVEL ? level : MAX_LEVEL];
     };
     for (let node = 0; node < freePixels.length; node++) {
       const pixel = freePixels[node];

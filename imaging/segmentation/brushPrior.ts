@@ -1,4 +1,4 @@
-import type { LabImage } from './colorSpace';
+import { createDifferenceMeter, type LabImage } from './colorSpace';
 
 const MAX_SAMPLE_COUNT = 8;
 /** The log odds for a pixel of exactly a sample's color. It outweighs the color models. */
@@ -12,16 +12,14 @@ const COLOR_TOLERANCE = 30;
  *
  * Olsen and Harris, "Edge-Respecting Brushes", UIST 2008.
  */
-export function createBrushPrior({ l, a, b }: LabImage, centerLine: readonly number[]) {
+export function createBrushPrior(image: LabImage, centerLine: readonly number[]) {
+  const getSquaredDifference = createDifferenceMeter(image);
   const step = Math.ceil(centerLine.length / MAX_SAMPLE_COUNT);
   const samples = centerLine.filter((_, index) => index % step === 0);
   return function getBrushLogOdds(pixel: number): number {
     let minDifference = Infinity;
     for (let index = 0; index < samples.length; index++) {
-      const dl = l[pixel] - l[samples[index]];
-      const da = a[pixel] - a[samples[index]];
-      const db = b[pixel] - b[samples[index]];
-      minDifference = Math.min(minDifference, dl * dl + da * da + db * db);
+      minDifference = Math.min(minDifference, getSquaredDifference(pixel, samples[index]));
     }
     return MAX_LOG_ODDS * Math.exp(-minDifference / COLOR_TOLERANCE ** 2);
   };

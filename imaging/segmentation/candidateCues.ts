@@ -6,21 +6,20 @@ import type { RegionGraph } from './regionGraph';
 export interface Cues {
   /** The logarithm of the mean edge strength along the open boundary. */
   edgeStrength: number;
-  /** The logarithm of the length of open boundary that follows no edge, over √area. */
-  gapLength: number;
   /** The color similarity, from 0 to 1, to the adjacent unpainted regions. */
   surroundSimilarity: number;
   /** The color similarity to the adjacent regions that are already painted. */
   paintedSimilarity: number;
   /** The color similarity to the top, left and right of the frame. */
   frameSimilarity: number;
-  /** How much of the photo's pixels of the candidate's colors it holds, from 0 to 1. */
+  /** The share of the photo's pixels with the candidate's colors that are inside it. */
   colorCoverage: number;
   /** The length along the top, left and right of the frame, over √area. */
   frameContact: number;
   /** The distance from the press or stroke to the nearest boundary, over √area. */
   clearance: number;
-  clearance2: number;
+  /** The same as a mean over the boundary, in which its nearest parts count most. */
+  meanClearance: number;
   /** The logarithm of the share of the photo's area. */
   size: number;
   /** The share of the unpainted area. */
@@ -29,6 +28,9 @@ export interface Cues {
 
 /** A press this deep inside is as good as one at the center. */
 const MAX_CLEARANCE = 0.4;
+/** The exponent of the power mean in `meanClearance`, and the offset that keeps it finite. */
+const CLEARANCE_EXPONENT = -4;
+const MIN_DISTANCE = 0.01;
 
 function measureBoundary(
   graph: RegionGraph,
@@ -40,9 +42,8 @@ function measureBoundary(
   const unpaintedNeighbors = new Uint8Array(nodeCount);
   const paintedNeighbors = new Uint8Array(nodeCount);
   // Starting at 1 keeps the ratios finite for a candidate that has no open boundary.
-  let [openLength, strengthSum, gapLength] = [1, 1, 1];
-  let [area, clearance] = [0, Infinity];
-  let [length, nearnessSum] = [1, 1e-9];
+  let [length, openLength, strengthSum] = [1, 1, 1];
+  let [area, clearance, powerSum] = [0, Infinity, 0];
   for (let region = 0; region < nodeCount; region++) {
     if (!candidate[region]) continue;
     area += graph.areas[region];
@@ -53,7 +54,7 @@ function measureBoundary(
       const distance = (seedDistances[region] + seedDistances[neighbor]) / 2;
       clearance = Math.min(clearance, distance);
       length += edgeLengths[edge];
-      nearnessSum += edgeLengths[edge] / (distance + 0.01) ** 4;
+      powerSum += edgeLengths[edge] * (distance + MIN_DISTANCE) ** CLEARANCE_EXPONENT;
       if (painted[neighbor]) {
         paintedNeighbors[neighbor] = 1;
         continue;
@@ -61,15 +62,13 @@ function measureBoundary(
       unpaintedNeighbors[neighbor] = 1;
       openLength += edgeLengths[edge];
       strengthSum += edgeLengths[edge] * edgeStrengths[edge];
-      gapLength += edgeLengths[edge] * Math.exp(-edgeStrengths[edge]);
     }
   }
   const meanStrength = strengthSum / openLength;
-  const meanDistance = (nearnessSum / length) ** -0.25;
+  const meanDistance = (powerSum / length) ** (1 / CLEARANCE_EXPONENT);
   return {
     area,
     meanStrength,
-    gapLength,
     clearance,
     meanDistance,
     unpaintedNeighbors,
@@ -106,7 +105,6 @@ export function createCueMeter(
       compareColorModels(model, fitColorModel(histograms, flags));
     return {
       edgeStrength: Math.log(boundary.meanStrength + 0.1),
-      gapLength: Math.log(boundary.gapLength / Math.sqrt(boundary.area)),
       surroundSimilarity: getSimilarity(boundary.unpaintedNeighbors),
       paintedSimilarity: getSimilarity(boundary.paintedNeighbors),
       frameSimilarity: compareColorModels(model, frameModel),
@@ -117,7 +115,7 @@ export function createCueMeter(
       frameContact:
         frame.reduce((sum, region) => sum + candidate[region], 0) / Math.sqrt(boundary.area),
       clearance: Math.min(MAX_CLEARANCE, boundary.clearance / Math.sqrt(share)),
-      clearance2: Math.min(1, boundary.meanDistance / Math.sqrt(share)),
+      meanClearance: Math.min(1, boundary.meanDistance / Math.sqrt(share)),
       size: Math.log(share),
       unpaintedShare: boundary.area / unpaintedArea,
     };

@@ -45,3 +45,13 @@ export function convertToLab(rgba: Uint8Array, { width, height }: Size): LabImag
   }
   return { width, height, l, a, b };
 }
+
+/** Returns a function that gives the squared color distance between two pixels. */
+export function createDifferenceMeter({ l, a, b }: LabImage) {
+  return function getSquaredDifference(pixel: number, neighbor: number): number {
+    const dl = l[pixel] - l[neighbor];
+    const da = a[pixel] - a[neighbor];
+    const db = b[pixel] - b[neighbor];
+    return dl * dl + da * da + db * db;
+  };
+}

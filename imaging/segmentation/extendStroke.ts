@@ -18,7 +18,6 @@ export interface StrokeExtension extends Labeling {
   editablePixels: Uint8Array;
 }
 
-
 /** Pixels are free within this many brush radii of the center line, whatever their region. */
 const VICINITY_RADII = 2;
 /** The share of the brush radius that starts as painted, and so trains the color model. */

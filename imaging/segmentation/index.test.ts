@@ -96,9 +96,16 @@ describe('snapStroke', () => {
   });
 
   test('erases the full brush width inside a plain subject', async () => {
-    const points = [{ x: 80, y: 150 }, { x: 140, y: 150 }];
-    const alpha = readAlpha(await segmenter.snapStroke(drawDiscs([LEFT_DISC]), { mode: 'erase', points, radius: 12 }, []));
-    expect([100, 141, 159, 200].map((y) => getAlphaAt(alpha, { x: 110, y }))).toEqual([255, 0, 0, 255]);
+    const points = [
+      { x: 80, y: 150 },
+      { x: 140, y: 150 },
+    ];
+    const alpha = readAlpha(
+      await segmenter.snapStroke(drawDiscs([LEFT_DISC]), { mode: 'erase', points, radius: 12 }, []),
+    );
+    expect([100, 141, 159, 200].map((y) => getAlphaAt(alpha, { x: 110, y }))).toEqual([
+      255, 0, 0, 255,
+    ]);
   });
 
   test('leaves the exact values of distant pixels, soft ones included', async () => {

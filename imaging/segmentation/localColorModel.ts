@@ -8,7 +8,9 @@ const CELL_SIDE = 20;
 const SAMPLE_STEP = 2;
 /** The weight of the whole raster's model in each window's model, in samples. */
 const GLOBAL_SAMPLE_COUNT = 60;
+/** Bounds the log odds of a color that one label lacks. */
 const MIN_PROBABILITY = 0.002;
+/** A free pixel's label is uncertain, so it counts less in the models than a fixed pixel's. */
 const FREE_WEIGHT = 1;
 const FIXED_WEIGHT = 4;
 

@@ -39,7 +39,7 @@ interface Trimap {
   /** The pixels that the user pointed at. Their component is never a speck. */
   anchorPixels: readonly number[];
   /** Returns whether a pixel is under a brush that has `anchorPixels` as its center line. */
-isUnderBrush?: (pixel: number) => boolean;
+  isUnderBrush?: (pixel: number) => boolean;
 }
 
 /** Moves the boundary to the photo's edges, and removes specks and pinholes, in place. */
@@ -52,10 +52,10 @@ export async function refineBoundary(
   const image = convertToLab(photo.readPixels(viewport), viewport);
   const logOdds = getLocalLogOdds(image, labels, freePixels);
   const getBrushLogOdds = createBrushPrior(image, anchorPixels);
-for (let index = 0; index < freePixels.length; index++) {
+  for (let index = 0; index < freePixels.length; index++) {
     const pixel = freePixels[index];
     logOdds[index] += labels[pixel] ? LABEL_PRIOR : -LABEL_PRIOR;
-if (isUnderBrush?.(pixel)) logOdds[index] += getBrushLogOdds(pixel);
+    if (isUnderBrush?.(pixel)) logOdds[index] += getBrushLogOdds(pixel);
   }
   await yieldToEventLoop();
   cutBoundary(image, labels, freePixels, logOdds);

@@ -1,4 +1,4 @@
-import type { LabImage } from './colorSpace';
+import { createDifferenceMeter, type LabImage } from './colorSpace';
 import { createGraph, type Graph } from './graph';
 import type { Superpixels } from './superpixels';
 
@@ -47,7 +47,9 @@ function measureRegions({ width, height, l, a, b }: LabImage, { count, indices }
   };
 }
 
-function measureEdges({ width, height, l, a, b }: LabImage, { count, indices }: Superpixels) {
+function measureEdges(image: LabImage, { count, indices }: Superpixels) {
+  const { width, height } = image;
+  const getSquaredDifference = createDifferenceMeter(image);
   const edgesByKey = new Map<number, number>();
   const endpoints: number[] = [];
   const lengths: number[] = [];
@@ -63,11 +65,8 @@ function measureEdges({ width, height, l, a, b }: LabImage, { count, indices }: 
       endpoints.push(first, second);
       contrastSums.push(0);
     }
-    const dl = l[pixel] - l[neighbor];
-    const da = a[pixel] - a[neighbor];
-    const db = b[pixel] - b[neighbor];
     lengths[edge]++;
-    contrastSums[edge] += Math.sqrt(dl * dl + da * da + db * db);
+    contrastSums[edge] += Math.sqrt(getSquaredDifference(pixel, neighbor));
   }
   for (let y = 0, pixel = 0; y < height; y++) {
     for (let x = 0; x < width; x++, pixel++) {

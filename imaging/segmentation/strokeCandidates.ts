@@ -9,11 +9,9 @@ import { createRegionCutter, type RegionConstraints } from './regionCut';
 
 /** Offsets the graph cut's preference for short boundaries, in log odds per pixel. */
 const GROWTH_BIAS = 0.4;
-const MIN_RADIUS = 0.025;
-const RADIUS_RATIO = 1.7;
-const CANDIDATE_COUNT = 6;
-const AFFINITY_WEIGHT = 1;
-const PROXIMITY_WEIGHT = 0.6;
+/** In units of √(photo area). */
+const RADII = [0.025, 0.04, 0.07, 0.12, 0.2, 0.35];
+const PRIOR_WEIGHTS = { geodesic: 1, radial: 0.6 };
 /** The weight in the extension's color model of a nearby region that is already painted. */
 const PAINTED_WEIGHT = 0.3;
 /** Unpainted regions beyond this multiple of the radius are the sample of what stays as it is. */
@@ -40,10 +38,7 @@ export function proposeExtensions(
   const { measureAffinities } = createAffinityMeter(analysis, seeds);
   const unpaintedRegions = [...painted.keys()].filter((region) => !painted[region]);
 
-  return Array.from(
-    { length: CANDIDATE_COUNT },
-    (_, index) => MIN_RADIUS * RADIUS_RATIO ** index,
-  ).map((radius) => {
+  return RADII.map((radius) => {
     const affinities = measureAffinities([
       ...unpaintedRegions.filter(
         (region) => blocked[region] || distances[region] > OUTSIDE_RADIUS_MULTIPLE * radius,
@@ -56,10 +51,9 @@ export function proposeExtensions(
     );
     for (const region of seeds.regions) insideWeights[region] = 1;
     return cutRegions({
-      priors: getPositionPriors(seeds, affinities, radius, {
-        geodesic: AFFINITY_WEIGHT,
-        radial: PROXIMITY_WEIGHT,
-      }).map((prior) => prior + GROWTH_BIAS),
+      priors: getPositionPriors(seeds, affinities, radius, PRIOR_WEIGHTS).map(
+        (prior) => prior + GROWTH_BIAS,
+      ),
       insideWeights,
       outsideWeights: affinities.map((affinity, region) =>
         painted[region] ? 0 : (1 - affinity) ** 2 / (1 + (distances[region] / CONTEXT_RADIUS) ** 2),

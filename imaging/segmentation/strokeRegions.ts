@@ -3,31 +3,30 @@ import { createCueMeter, type Cues } from './candidateCues';
 import { combineCandidates, scoreCues, type CueWeights } from './candidateVote';
 import { createSeeds } from './positionPrior';
 import { proposeExtensions } from './strokeCandidates';
-import { readPaintedPixels, traceCenterLine, type BrushStroke, type StrokeRequest } from './strokes';
+import {
+  readPaintedPixels,
+  traceCenterLine,
+  type BrushStroke,
+  type StrokeRequest,
+} from './strokes';
 
-const KEEP_WEIGHTS: CueWeights = {
-  gapLength: -5,
-  surroundSimilarity: -11,
-  frameContact: -3,
-  clearance: 25,
-  paintedSimilarity: 9,
-};
-const ERASE_WEIGHTS: CueWeights = {
-  surroundSimilarity: -7,
-  clearance: 15,
-  clearance2: 14,
-  size: 3,
-  unpaintedShare: -14,
+const EXTENSION_WEIGHTS: CueWeights = {
+  surroundSimilarity: -10,
+  paintedSimilarity: 5,
+  clearance: 13,
+  meanClearance: 15,
+  size: 2.3,
+  unpaintedShare: -9,
 };
 
 /** No region farther from the stroke changes. The unit is √(photo area). */
-const MAX_REACH = 0.45;
+const MAX_REACH = 0.4;
 /** An Erase stroke corrects a part of the mask, so it never extends to more than this share. */
 const MAX_ERASED_SHARE = 0.4;
 
 function scoreExtension(cues: Cues, mode: BrushStroke['mode']): number {
-  if (mode === 'keep') return scoreCues(cues, KEEP_WEIGHTS);
-  return cues.unpaintedShare > MAX_ERASED_SHARE ? -Infinity : scoreCues(cues, ERASE_WEIGHTS);
+  const isExcessive = mode === 'erase' && cues.unpaintedShare > MAX_ERASED_SHARE;
+  return isExcessive ? -Infinity : scoreCues(cues, EXTENSION_WEIGHTS);
 }
 
 function findPaintedRegions(
@@ -61,5 +60,7 @@ export function selectStrokeRegions(analysis: Analysis, request: StrokeRequest):
   const candidates = proposeExtensions(analysis, seeds, { painted, blocked }, backgroundRegions);
   const cues = candidates.map(createCueMeter(analysis, seeds.distances, painted));
   const scores = cues.map((candidateCues) => scoreExtension(candidateCues, mode));
-  return scores.some(Number.isFinite) ? combineCandidates(candidates, scores) : new Uint8Array(painted.length);
+  return scores.some(Number.isFinite)
+    ? combineCandidates(candidates, scores)
+    : new Uint8Array(painted.length);
 }

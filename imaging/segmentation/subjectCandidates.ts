@@ -8,8 +8,7 @@ import {
 import { createRegionCutter } from './regionCut';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const GEODESIC_WEIGHT = 2;
-const RADIAL_WEIGHT = 0.5;
+const PRIOR_WEIGHTS = { geodesic: 2, radial: 0.5 };
 /** The weight in the background's color model of a region that is not on the frame. */
 const INTERIOR_WEIGHT = 0.3;
 /** The second cut trusts the colors that the first one found more than it trusts position. */
@@ -47,10 +46,7 @@ export async function proposeSubjects(analysis: Analysis, seeds: Seeds): Promise
       backgroundSides.flatMap((side) => analysis.frameRegions[side]),
     );
     for (const radius of radii) {
-      const priors = getPositionPriors(seeds, affinities, radius, {
-        geodesic: GEODESIC_WEIGHT,
-        radial: RADIAL_WEIGHT,
-      });
+      const priors = getPositionPriors(seeds, affinities, radius, PRIOR_WEIGHTS);
       const firstLabels = cutRegions({
         priors,
         insideWeights: getProximities(seeds, radius).map(

@@ -17,7 +17,7 @@ const SUBJECT_WEIGHTS: CueWeights = {
   colorCoverage: 7,
   frameContact: -9,
   clearance: 10,
-  clearance2: 10,
+  meanClearance: 10,
 };
 
 /** From this score, a candidate is a subject even where it fades into a plain background. */

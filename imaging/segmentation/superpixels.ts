@@ -12,8 +12,8 @@ const MAX_PRIORITY = 1023;
 const COMPACTNESS = 12;
 
 /**
- * Grows one connected superpixel from each cell of a grid, always taking the pixel closest in
- * color and position to a superpixel's seed. A bucket queue keeps this linear in the pixel count.
+ * Grows one connected superpixel from each cell of a grid, always taking the pixel closest to a
+ * superpixel's mean color and seed position. A bucket queue keeps the time linear in the pixels.
  *
  * Achanta and Süsstrunk, "Superpixels and Polygons using Simple Non-Iterative Clustering",
  * CVPR 2017.

@@ -15,7 +15,7 @@ import {
 import { runWithResources } from '../../rendering/resources';
 import { findBoundaryPixels, getDilatedFlags } from '../morphology';
 import type { Labeling } from '../viewport';
-import { drawInPixels } from './clipToPixels';
+import { drawInPixels } from './pixelClip';
 import { BACKDROP_RGB, renderPhotoViewport } from './pixelSources';
 
 /** In raster pixels. It rounds the labels' staircase, and sets the window of the mean colors. */

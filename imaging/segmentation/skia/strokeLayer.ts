@@ -11,7 +11,7 @@ import { createPaint } from '../../rendering/drawing';
 import { runWithResources } from '../../rendering/resources';
 import type { StrokeExtension } from '../extendStroke';
 import type { BrushStroke, StrokeRequest } from '../strokes';
-import { drawInPixels } from './clipToPixels';
+import { drawInPixels } from './pixelClip';
 import { drawMatte } from './matte';
 
 /** Wide enough to cover, despite anti-aliasing, every pixel that the center line crosses. */
