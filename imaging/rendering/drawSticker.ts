@@ -75,6 +75,7 @@ function drawBacking(context: DrawContext): void {
   if (scene.frame) {
     drawCard(canvas, scene.frame, createBackingPaint(context, CARD_COLOR));
     drawFrameDetails(canvas, scene.frame, scene.subject.getColors().hue);
+    // The outline of a standing subject must not reach into the caption.
     canvas.clipRect(scene.frame.window, ClipOp.Intersect, true);
   }
   if (scene.outline) {

@@ -51,10 +51,10 @@ const MATERIAL_SOURCES: Record<Material, string> = {
     float bevel = getBevel(p);
     float inset = silhouette.eval(p).a;
     float sweep = length(uv - float2(1.9, 2.1)) - 2.32;
-    float window = stepSoftly(0, 0.005, sweep) * (0.46 - 2.1 * sweep);
-    float streak = 0.26 * getBand(sweep, -0.045, 0.008, 0.008) + 0.16 * getBand(sweep, -0.62, 0, 0.1);
+    float window = stepSoftly(0, 0.005, sweep) * (0.42 - 1.5 * sweep);
+    float bounce = 0.2 * getBand(sweep, -0.62, 0, 0.12);
     float4 color = addLayer(float4(0), float3(0.04, 0.06, 0.14), 0.06 * uv.y + 0.08 * (1 - inset) + 0.55 * max(-bevel, 0));
-    color = addLayer(color, float3(1), saturate(window) + streak);
+    color = addLayer(color, float3(1), saturate(window) + bounce);
     return addLayer(color, float3(1), 3.2 * max(bevel, 0) * getBand(inset, 0.88, 0.02, 0.09));`),
 
   holo: defineMaterial(`
