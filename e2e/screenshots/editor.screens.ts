@@ -46,3 +46,15 @@ test('editor after a lapse', async ({ page }) => {
   await page.evaluate(() => peelcam.stores.draft.updateDraft({ maskPath: 'missing.png' }));
   await captureScreen(page, 'editor-load-failure');
 });
+
+test('editor in Turkish', async ({ page }) => {
+  await openApp(page);
+  await seedLibrary(page, [{ stickers: [{ subject: 'dog' }] }]);
+  await editNewestSticker(page);
+  await openTab(page, 'Text');
+  await page.getByRole('textbox').fill('Günaydın, şahane bir gün başlıyor! 🐶');
+  await page.evaluate(() => peelcam.stores.preferences.updatePreferences({ language: 'tr' }));
+  await captureScreen(page, 'editor-turkish-text');
+  await openTab(page, 'Gölge');
+  await captureScreen(page, 'editor-turkish-shadow');
+});

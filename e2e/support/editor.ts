@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton } from './app';
 import { openNewestSticker } from './photos';
-import { dragFingers, getPoint } from './touch';
+import { getPoint } from './touch';
 
 /** Saves the Editor's new sticker to the camera named `cameraName`, or to the current one. */
 export async function saveSticker(page: Page, cameraName?: string) {
@@ -29,7 +29,12 @@ export async function chooseOption(page: Page, name: string) {
 /** Drags the slider named `name` from its left end to `fraction` of its track. */
 export async function dragSlider(page: Page, name: string, fraction: number) {
   const slider = page.getByRole('slider', { name });
-  await dragFingers(page, [await getPoint(slider, 0.03)], [await getPoint(slider, fraction)]);
+  const [start, end] = [await getPoint(slider, 0.03), await getPoint(slider, fraction)];
+  // Chromium treats a long touch drag to the right as its back gesture.
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 4 });
+  await page.mouse.up();
 }
 
 export function listStickers(page: Page) {
