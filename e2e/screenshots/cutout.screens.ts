@@ -7,11 +7,15 @@ import { choosePhotoFile, importSamplePhoto } from '../support/photos';
 import { createDiscPhoto } from '../support/stagePixels';
 import { createTouchscreen, dragFingers, holdFinger } from '../support/touch';
 
+const FRAME_DURATION_MS = 17;
 const LIFT_DURATION_MS = 2200;
 
 /** Advances the paused clock by `delayMs`, and captures that frame of an animation. */
 async function captureFrame(page: Page, name: string, delayMs: number) {
-  await page.clock.runFor(delayMs);
+  // Skipping the frames between keeps software rendering from falling behind the fake clock.
+  await page.clock.runFor(FRAME_DURATION_MS);
+  await page.clock.fastForward(delayMs);
+  await page.clock.runFor(2 * FRAME_DURATION_MS);
   await captureScreen(page, name);
 }
 
@@ -40,7 +44,7 @@ test('cutout lift', async ({ page }) => {
   await pauseClock();
   const touchscreen = await createTouchscreen(page);
   await touchscreen.pressFingers([point]);
-  await captureFrame(page, 'cutout-holding', 350);
+  await captureFrame(page, 'cutout-holding', 300);
   await page.clock.resume();
   await page.waitForFunction((gate) => gate.isReady, segmentationGate);
   await touchscreen.releaseFingers();
@@ -49,12 +53,10 @@ test('cutout lift', async ({ page }) => {
   await pauseClock();
   await segmentationGate.evaluate((gate) => gate.open());
   await expect(getButton(page, 'Next')).toBeEnabled();
-  await page.clock.runFor(50);
-  await page.clock.fastForward(650);
-  await captureFrame(page, 'cutout-lifting', 50);
+  await captureFrame(page, 'cutout-lifting', 650);
+  await page.clock.fastForward(LIFT_DURATION_MS);
+  await captureFrame(page, 'cutout-lifted', LIFT_DURATION_MS);
   await page.clock.resume();
-  await page.waitForTimeout(LIFT_DURATION_MS);
-  await captureScreen(page, 'cutout-lifted');
 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'cutout-discard');
