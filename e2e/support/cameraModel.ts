@@ -57,5 +57,6 @@ export async function openPlacement(page: Page) {
     .first()
     .click();
   await getButton(page, 'Place on camera').click();
-  await getButton(page, 'Move left').waitFor();
+  // three sets `data-engine` once its renderer has started.
+  await getModel(page).locator('canvas[data-engine]').waitFor();
 }
