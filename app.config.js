@@ -38,6 +38,7 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -61,6 +62,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // With no exclusion rules, Android backs up records and images together or not at all.
     allowBackup: true,
     adaptiveIcon: {

@@ -17,8 +17,8 @@ export interface LibraryTransaction {
   /** The records when the transaction started. No other transaction runs until it ends. */
   library: Library;
   now: number;
-  /** Writes `changes`, and any `extraEntries`, in one `multiSet`, then publishes the result. */
-  commitChanges(changes: RecordChanges, extraEntries?: [string, string][]): Promise<Library>;
+  /** Writes `changes` in one `multiSet`, then publishes the result. */
+  commitChanges(changes: RecordChanges): Promise<Library>;
 }
 
 export interface LibraryDatabase extends StoreApi<LibraryState> {
@@ -49,9 +49,9 @@ export function createLibraryDatabase(
   const enqueueTask = createTaskQueue();
   let isLoaded = false;
 
-  async function commitChanges(changes: RecordChanges, extraEntries: [string, string][] = []) {
+  async function commitChanges(changes: RecordChanges) {
     const { library, unreadableKeys } = store.getState();
-    const entries = [...serializeChanges(changes), ...extraEntries];
+    const entries = serializeChanges(changes);
     if (entries.length === 0) return library;
     const protectedEntry = entries.find(([key]) => unreadableKeys.includes(key));
     if (protectedEntry) throw new Error(`Cannot overwrite unreadable record ${protectedEntry[0]}.`);
