@@ -1,4 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { OverlayLayer } from '@/components/OverlayLayer';
 import { getDraftDirectory, type Draft } from '@/domain/draft';
 import type { RecordChanges, StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
@@ -10,6 +12,9 @@ import { drawRectImage, importTestPhoto } from './cutoutFixtures';
 import { pressButton } from './pressButton';
 import { loadTestApp, renderScreen } from './renderScreen';
 import { loadAppWithSticker } from './savedSticker';
+
+const POLL_INTERVAL_MS = 20;
+const MAX_POLL_COUNT = 1000;
 
 /** The size of the plain sticker of `openNewStickerEditor`. */
 export const PLAIN_SIZE = { width: 132, height: 82 };
@@ -27,7 +32,15 @@ async function openEditor(services: TestServices, draft: Draft) {
     navigationRef,
     getDraft: () => stores.draft.getState().draft,
     listStickers: () => [...stores.library.getState().library.stickers.values()],
-    waitForRoute: (name: string) => waitFor(() => expect(getRouteName()).toBe(name)),
+    /** Polls inside `act`, because effects and closing overlays outlast the change of route. */
+    async waitForRoute(name: string) {
+      const isSettled = () =>
+        getRouteName() === name && screen.UNSAFE_queryAllByType(OverlayLayer).length === 0;
+      for (let count = 0; count < MAX_POLL_COUNT && !isSettled(); count++) {
+        await act(() => delay(POLL_INTERVAL_MS));
+      }
+      expect(getRouteName()).toBe(name);
+    },
   };
 }
 
