@@ -13,7 +13,7 @@ async function renderShelf(params) {
 
 test('a screen reader turns the camera and hears the face', async () => {
   await renderShelf();
-  const model = screen.getByRole('slider', { name: 'Trips, 3D camera' });
+  const model = screen.getByRole('adjustable', { name: 'Trips, 3D camera' });
 
   fireEvent(model, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -60,7 +60,8 @@ export function CameraCanvas({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('cameraModel.label', { name: camera.name })}
         aria-valuetext={t(`cameraModel.face.${content.orbit.getFace()}`)}
         accessibilityHint={t('cameraModel.hint')}

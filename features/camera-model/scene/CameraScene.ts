@@ -21,7 +21,7 @@ import type { FileStorage } from '@/services/files/FileStorage';
 import { getPaints, getWordmarkColor } from '../config/paints';
 import type { Orbit, Pose } from '../utils/Orbit';
 import { CameraBody } from './CameraBody';
-import { capturePng } from './capturePng';
+import { capturePixels, encodeCapture } from './capture';
 import { Decal } from './Decal';
 import { renderWordmark } from './decalImages';
 import { Landing, type LandingRequest } from './Landing';
@@ -101,8 +101,10 @@ export class CameraScene {
   async capturePng(): Promise<Uint8Array> {
     await this.stickers.waitUntilLoaded();
     this.frameModel(SHARED_IMAGE_SIZE, { ...this.orbit.pose, zoom: SHARED_IMAGE_ZOOM });
-    this.requestFrame();
-    return capturePng(this.renderer, this.root, this.viewCamera, SHARED_IMAGE_SIZE);
+    const pixels = capturePixels(this.renderer, this.root, this.viewCamera, SHARED_IMAGE_SIZE);
+    // On phones every render call presents the screen, so it is redrawn before the slow encoding.
+    this.drawFrame(this.viewSize, 0);
+    return encodeCapture(pixels);
   }
 
   findStickerAt(point: Point): string | undefined {
