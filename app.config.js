@@ -101,6 +101,7 @@ module.exports = {
     ],
     // 20,000 stickers exceed the default of 6 MB.
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
+    './plugins/withSegmentationModel',
     './plugins/withoutMetricsUploader',
   ],
 };

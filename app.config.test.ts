@@ -58,6 +58,16 @@ describe('Android', () => {
     expect(discovery['meta-data']).toMatchObject([{ $: { 'tools:node': 'remove' } }]);
   });
 
+  test("the segmentation model replaces the dev launcher's ML Kit dependency", () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'com.google.mlkit.vision.DEPENDENCIES',
+        'android:value': 'subject_segment',
+        'tools:replace': 'android:value',
+      },
+    });
+  });
+
   test('AsyncStorage may grow to 256 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',

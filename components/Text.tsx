@@ -15,6 +15,8 @@ export function Text({ variant = 'body', color = 'text', align, isInBar, ...prop
   return (
     <NativeText
       maxFontSizeMultiplier={isInBar ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.content}
+      // Unlike View, React Native's Text does not map `aria-live` to its native prop.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, props.style]}
     />

@@ -1,4 +1,5 @@
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants';
 import { createThemedStyles, useTheme } from '@/context/theme';
 import { Text } from './Text';
@@ -13,6 +14,12 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, note, error, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -31,7 +38,7 @@ export function TextField({ label, note, error, style, ...props }: TextFieldProp
         {...props}
       />
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="footnote" color="dangerText">
+        <Text role="alert" variant="footnote" color="dangerText">
           {error}
         </Text>
       )}
