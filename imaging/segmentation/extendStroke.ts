@@ -18,10 +18,8 @@ export interface StrokeExtension extends Labeling {
   editablePixels: Uint8Array;
 }
 
-/** Pixels are free within this many brush radii of the center line, whatever their region. */
-const VICINITY_RADII = 2;
 /** The share of the brush radius that starts as painted, and so trains the color model. */
-const CORE_RADII = 0.5;
+const CORE_SHARE = 0.5;
 /** The distance from the center line, in raster pixels, up to which painting is certain. */
 const FIXED_RADIUS = 1;
 /** In raster pixels. It covers the soft rim of the old mask, which would remain as a seam. */
@@ -29,12 +27,20 @@ const SEAM_RADIUS = 4;
 /** The band is this much wider than a subject's, to take in slivers beside the old boundary. */
 const BAND_GROWTH = 2;
 
-function getVicinityCorners({ points, radius }: BrushStroke, photoSize: Size) {
-  const { x, y, width, height } = getPaddedBounds(points, VICINITY_RADII * radius, photoSize);
+function getStrokeCorners({ points, radius }: BrushStroke, photoSize: Size) {
+  const { x, y, width, height } = getPaddedBounds(points, radius, photoSize);
   return [
     { x, y },
     { x: x + width, y: y + height },
   ];
+}
+
+/** Returns 1 for the newly painted pixels, and for the seam around them. */
+function findEditablePixels({ viewport, labels }: Labeling, painted: Uint8Array): Uint8Array {
+  const changes = labels.map((label, pixel) => label & ~painted[pixel]);
+  const flags = getDilatedFlags(findBoundaryPixels(changes, viewport), viewport, SEAM_RADIUS);
+  for (let pixel = 0; pixel < flags.length; pixel++) flags[pixel] |= changes[pixel];
+  return flags;
 }
 
 /** Returns the area that a stroke paints, or null for a stroke with no points. */
@@ -47,45 +53,31 @@ export async function extendStroke(
   if (stroke.points.length === 0) return null;
   const regionLabels = selectStrokeRegions(analysis, request);
   const viewport = createDetailViewport(
-    getRegionBounds(analysis, regionLabels, photo, getVicinityCorners(stroke, photo)),
+    getRegionBounds(analysis, regionLabels, photo, getStrokeCorners(stroke, photo)),
   );
-  const bandRadius = getBandRadius(analysis, viewport);
+  const bandRadius = BAND_GROWTH * getBandRadius(analysis, viewport);
   const brushRadius = getRasterRadius(viewport, stroke);
   const centerLine = traceCenterLine(viewport, stroke.points);
-  const vicinity = dilatePixels(centerLine, viewport, VICINITY_RADII * brushRadius + bandRadius);
+  const vicinity = dilatePixels(centerLine, viewport, brushRadius + bandRadius);
 
   const labels = projectRegionLabels(analysis, regionLabels, viewport);
-  const coreRadius = Math.max(FIXED_RADIUS, CORE_RADII * brushRadius);
+  const coreRadius = Math.max(FIXED_RADIUS, CORE_SHARE * brushRadius);
   for (const pixel of vicinity.pixels) {
     if (vicinity.distances[pixel] <= coreRadius) labels[pixel] = 1;
   }
-  const band = dilatePixels(
-    findBoundaryPixels(labels, viewport),
-    viewport,
-    BAND_GROWTH * bandRadius,
-  );
+  const band = dilatePixels(findBoundaryPixels(labels, viewport), viewport, bandRadius);
   const painted = readPaintedPixels(request, viewport);
   for (let pixel = 0; pixel < labels.length; pixel++) labels[pixel] |= painted[pixel];
 
   const freePixels = band.pixels
     .concat(vicinity.pixels.filter((pixel) => band.distances[pixel] === FAR_DISTANCE))
     .filter((pixel) => !painted[pixel] && vicinity.distances[pixel] > FIXED_RADIUS);
-  await refineBoundary(
-    photo,
-    { viewport, labels },
-    {
-      freePixels,
-      anchorPixels: centerLine,
-      isUnderBrush: (pixel) => vicinity.distances[pixel] <= brushRadius,
-    },
-  );
+  const labeling = { viewport, labels };
+  const isUnderBrush = (pixel: number) => vicinity.distances[pixel] <= brushRadius;
+  await refineBoundary(photo, labeling, { freePixels, anchorPixels: centerLine, isUnderBrush });
 
-  const changes = labels.map((label, pixel) => label & ~painted[pixel]);
-  const editablePixels = getDilatedFlags(
-    [...findBoundaryPixels(changes, viewport), ...centerLine],
-    viewport,
-    SEAM_RADIUS,
-  );
-  for (let pixel = 0; pixel < labels.length; pixel++) editablePixels[pixel] |= changes[pixel];
-  return { viewport, labels, editablePixels };
+  const editablePixels = findEditablePixels(labeling, painted);
+  // A half-transparent pixel can count as painted already, and the brush must still finish it.
+  for (const pixel of vicinity.pixels.filter(isUnderBrush)) editablePixels[pixel] = 1;
+  return { ...labeling, editablePixels };
 }

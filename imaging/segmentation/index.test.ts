@@ -108,6 +108,12 @@ describe('snapStroke', () => {
     ]);
   });
 
+  test('erases a faint haze under the whole brush', async () => {
+    const mask = drawDiscs([{ x: 220, y: 240, radius: 30, color: '#ffffff40' }]);
+    const result = await segmenter.snapStroke(mask, createDot('erase', { x: 220, y: 240 }, 20), []);
+    expect(getAlphaAt(readAlpha(result), { x: 236, y: 240 })).toBe(0);
+  });
+
   test('leaves the exact values of distant pixels, soft ones included', async () => {
     const mask = drawDiscs([{ ...RIGHT_DISC, color: '#ffffff70' }]);
     const changes = listChanges(
