@@ -2,6 +2,7 @@ import {
   BlendMode,
   PaintStyle,
   PointMode,
+  Skia,
   StrokeCap,
   type SkCanvas,
   type SkImage,
@@ -36,7 +37,9 @@ function drawLine(canvas: SkCanvas, { points }: BrushStroke, style: LineStyle): 
 
 function drawLayer(canvas: SkCanvas, bounds: Rect, blendMode: BlendMode, draw: () => void): void {
   runWithResources((track) => {
-    canvas.saveLayer(createPaint(track, { blendMode }), bounds);
+    // Native saveLayer reads a plain object's rectangle after freeing it; a host object stays alive.
+    const hostBounds = Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height);
+    canvas.saveLayer(createPaint(track, { blendMode }), hostBounds);
     draw();
     canvas.restore();
   });
