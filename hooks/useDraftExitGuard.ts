@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useStores } from '@/context/stores';
 import { useAction } from './useAction';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface DraftExitGuardOptions {
   /** True on the draft's first screen: Cutout for a new sticker, Editor for a saved one. */
@@ -12,22 +11,12 @@ interface DraftExitGuardOptions {
 
 /** Discards the draft when its first screen is left, after a confirmation if it has changes. */
 export function useDraftExitGuard({ isFirstScreen, hasChanges }: DraftExitGuardOptions): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmAction } = useOverlays();
+  const confirmDiscard = useDiscardConfirmation();
   const { draft } = useStores();
 
   const [confirmExit] = useAction(async (action: NavigationAction) => {
-    const canDiscard =
-      !hasChanges ||
-      (await confirmAction({
-        title: t('common.discardDraft.title'),
-        message: t('common.discardDraft.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.discardDraft.keepEditing'),
-        isDestructive: true,
-      }));
-    if (!canDiscard) return;
+    if (hasChanges && !(await confirmDiscard())) return;
     await draft.discardDraft();
     navigation.dispatch(action);
   });
