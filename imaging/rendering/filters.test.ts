@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { FILTER_IDS } from '@/domain/filterTiers';
 import { STICKER_MATERIALS } from '@/domain/records';
-import { drawSquareImage, renderPixels } from '@/test/stickerPixels';
+import { createFlatImage, drawSquareImage, renderPixels } from '@/test/stickerPixels';
 import { decodeImage, resizeImage } from '../images';
 
 const SIDE = 96;
@@ -58,4 +58,15 @@ test('a filter leaves the outline in its own color', async () => {
   const { getPixel } = await renderPixels(hardSubject, style);
 
   expect(getPixel(18, 60)).toMatchObject({ red: 0, green: 255, blue: 0, alpha: 255 });
+});
+
+test('a filter that is enlarged for a large subject keeps its color up to the edge', async () => {
+  const size = { width: 1200, height: 24 };
+  const strip = resizeImage(createFlatImage(1, 'gray'), size);
+
+  const { getPixel } = await renderPixels({ photo: strip, mask: strip }, { filterId: 'duotone' });
+
+  const [center, corner] = [getPixel(600, 28), getPixel(16, 16)];
+  expect(center.red).toBeGreaterThan(center.green + 50);
+  expect(corner).toMatchObject({ red: center.red, green: center.green, alpha: 255 });
 });
