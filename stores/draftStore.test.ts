@@ -62,3 +62,12 @@ test('a new draft removes the files of the previous one', async () => {
 
   expect(await storage.documentFiles.listFiles('drafts')).toEqual([photoPath]);
 });
+
+test('a draft that cannot be stored leaves no files', async () => {
+  const storage = createMemoryStorage();
+  jest.spyOn(storage.keyValueStorage, 'multiSet').mockRejectedValue(new Error('disk is full'));
+
+  await expect(startDraft(storage)).rejects.toThrow('disk is full');
+
+  expect(await storage.documentFiles.listFiles('drafts')).toEqual([]);
+});

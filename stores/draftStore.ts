@@ -13,12 +13,17 @@ export function createDraftStore({ keyValueStorage, documentFiles }: StorageServ
   const store = createStore<{ draft: Draft | null }>(() => ({ draft: null }));
   const enqueueTask = createTaskQueue();
 
+  /** Never rejects: the next `startDraft` collects whatever a failure leaves behind. */
+  function removeDraftFiles(draftId: string): Promise<void> {
+    return documentFiles.removeDirectory(getDraftDirectory(draftId)).catch(console.warn);
+  }
+
   /** Also collects the files of imports that were interrupted before their draft was stored. */
   async function removeOtherDrafts(draftId: string): Promise<void> {
     const paths = await documentFiles.listFiles(DRAFT_DIRECTORY);
     const draftIds = new Set(paths.map((path) => path.split('/')[1]));
     draftIds.delete(draftId);
-    for (const id of draftIds) await documentFiles.removeDirectory(getDraftDirectory(id));
+    for (const id of draftIds) await removeDraftFiles(id);
   }
 
   return {
@@ -28,10 +33,15 @@ export function createDraftStore({ keyValueStorage, documentFiles }: StorageServ
       store.setState({ draft: await storedDraft.readValue() });
     },
 
-    /** Replaces the current draft. The files of `draft` must already exist. */
+    /** Replaces the current draft. The files of `draft` must exist, and a failure removes them. */
     startDraft: (draft: Draft): Promise<void> =>
       enqueueTask(async () => {
-        await storedDraft.writeValue(draft);
+        try {
+          await storedDraft.writeValue(draft);
+        } catch (error) {
+          await removeDraftFiles(draft.id);
+          throw error;
+        }
         store.setState({ draft });
         await removeOtherDrafts(draft.id).catch(console.warn);
       }),
@@ -45,13 +55,17 @@ export function createDraftStore({ keyValueStorage, documentFiles }: StorageServ
       });
     },
 
+    /**
+     * Never rejects, so a full disk cannot keep the user on the draft's screens. A stored value
+     * that remains has no files, and is dropped at the next launch.
+     */
     discardDraft: (): Promise<void> =>
       enqueueTask(async () => {
         const { draft } = store.getState();
         if (!draft) return;
-        await storedDraft.removeValue();
+        await storedDraft.removeValue().catch(console.warn);
         store.setState({ draft: null });
-        await documentFiles.removeDirectory(getDraftDirectory(draft.id)).catch(console.warn);
+        await removeDraftFiles(draft.id);
       }),
   };
 }

@@ -9,6 +9,8 @@ export interface MemoryStorage extends StorageServices {
   files: Map<string, Uint8Array>;
   /** Called before each write or removal. Throwing from it makes that operation fail. */
   onWrite: () => void;
+  /** Makes each write or removal after the next `successCount` reject with `message`. */
+  failWrites(message: string, successCount?: number): void;
   /** Returns one more file storage, with its own root, on the same `files`. */
   createFileStorage(rootUri: string): FileStorage;
 }
@@ -58,6 +60,12 @@ export function createMemoryStorage(): MemoryStorage {
     values,
     files,
     onWrite: () => undefined,
+    failWrites(message, successCount = 0) {
+      let writeCount = 0;
+      storage.onWrite = () => {
+        if (++writeCount > successCount) throw new Error(message);
+      };
+    },
     createFileStorage,
     keyValueStorage,
     documentFiles: createFileStorage('file:///documents/'),

@@ -166,9 +166,7 @@ describe('refining', () => {
     const { services } = await openCutoutScreen();
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     await selectExactBrush('Keep');
-    services.storage.onWrite = () => {
-      throw new Error('ENOSPC');
-    };
+    services.storage.failWrites('ENOSPC');
 
     await brushStage(STAGE_CENTER);
 
@@ -185,6 +183,17 @@ describe('leaving a new sticker', () => {
     await pressButton('Close');
 
     await waitFor(() => expect([getRouteName(), getDraft()]).toEqual(['Shelf', null]));
+  });
+
+  test('closing works on a full disk', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const { services, getDraft, getRouteName } = await openCutoutScreen();
+    services.storage.failWrites('ENOSPC');
+
+    await pressButton('Close');
+
+    await waitFor(() => expect([getRouteName(), getDraft()]).toEqual(['Shelf', null]));
+    warn.mockRestore();
   });
 
   test('closing with a selection asks first', async () => {

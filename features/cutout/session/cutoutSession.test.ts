@@ -156,10 +156,7 @@ describe('history', () => {
     async (count) => {
       const { services, session, reopenSession } = await openSession();
       await session.selectSubject(LEFT);
-      let writeCount = 0;
-      services.storage.onWrite = () => {
-        if (writeCount++ >= count) throw new Error('The process has ended.');
-      };
+      services.storage.failWrites('The process has ended.', count);
 
       await expect(session.addStroke(createDot('keep', MIDDLE), true)).rejects.toThrow();
 
@@ -169,9 +166,7 @@ describe('history', () => {
 
   test('an edit that could not be stored is stored with the next one', async () => {
     const { services, session, reopenSession } = await openSession();
-    services.storage.onWrite = () => {
-      throw new Error('ENOSPC');
-    };
+    services.storage.failWrites('ENOSPC');
     await expect(session.addStroke(createDot('keep', MIDDLE), true)).rejects.toThrow('ENOSPC');
     services.storage.onWrite = () => undefined;
 
