@@ -33,13 +33,13 @@ export async function createPreviewEnvironment(deviceName: string): Promise<Prev
   };
   const billing = new FakeBillingService(storage.keyValueStorage);
   const syncPlatform = createDevSyncPlatform(storage, await openBrowserFileStorage('cloud'));
-  const preview = { photos: createPreviewPhotos(storage), sharing: createPreviewSharing(storage) };
+  const preview = { photos: createPreviewPhotos(), sharing: createPreviewSharing() };
   const services: AppServices = {
     ...storage,
     ...preview,
     billing,
     syncPlatform,
-    fonts: createPreviewFonts(storage),
+    fonts: createPreviewFonts(),
     haptics: { playHaptic: () => undefined },
     segmentation: createPortableSegmentation(storage),
   };

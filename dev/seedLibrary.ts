@@ -2,14 +2,13 @@ import { createCameraRecord, type CameraAppearance } from '@/domain/cameras';
 import { reviseRecord } from '@/domain/changes';
 import { createId } from '@/domain/ids';
 import { createStickerPaths, getPhotoPath } from '@/domain/paths';
-import { createPlacements } from '@/domain/placement';
+import { createPlacements, listPlacements } from '@/domain/placement';
 import type { Camera, Placement, SourcePhoto, Sticker, StickerStyle } from '@/domain/records';
 import { selectCameras } from '@/domain/selectors';
 import { DEFAULT_STYLE, normalizeStyle } from '@/domain/style';
 import type { AppServices } from '@/services/AppServices';
 import type { FileStorage } from '@/services/files/FileStorage';
 import { getStores } from '@/stores/appStores';
-import { listPlacements } from '@/stores/library/stickerActions';
 import { SAMPLE_NAMES } from './samples/samplePhotos';
 import { getSeedImages, type SeedSubject } from './seedImages';
 

@@ -1,5 +1,13 @@
 import { TABLE_NAMES, type Library, type RecordChanges } from './records';
 
+export interface LibraryTransaction {
+  /** The records when the transaction started. No other transaction runs until it ends. */
+  library: Library;
+  now: number;
+  /** Stores all of `changes` or none, then publishes the result. */
+  commitChanges(changes: RecordChanges): Promise<Library>;
+}
+
 export const EMPTY_LIBRARY: Library = {
   cameras: new Map(),
   stickers: new Map(),

@@ -8,7 +8,8 @@ import {
   wrapFacePoint,
 } from './cameraSurface';
 import { clampNumber } from './geometry';
-import type { CameraFace, Placement, Sticker } from './records';
+import type { CameraFace, Library, Placement, Sticker } from './records';
+import { selectCameraStickers } from './selectors';
 
 /** The longer side of a decal at scale 1, in model units. */
 export const DECAL_SIZE = 0.72;
@@ -97,6 +98,15 @@ function createSlotPlacement(slotIndex: number, layerIndex: number, placedAt: nu
   return avoidLens({ ...getFaceLocation(face, point), rotationDeg, scale, placedAt });
 }
 
+export function listPlacements(library: Library, cameraId: string): Placement[] {
+  return selectCameraStickers(library, cameraId).flatMap((sticker) => sticker.placement ?? []);
+}
+
+/** Returns a `placedAt` above all of `placements`, even if the clock is behind them. */
+export function getNextPlacedAt(placements: readonly Placement[], now: number): number {
+  return placements.reduce((latest, { placedAt }) => Math.max(latest, placedAt + 1), now);
+}
+
 /** Returns placements for `count` more stickers, each in the first of the least occupied slots. */
 export function createPlacements(
   existingPlacements: readonly Placement[],
@@ -104,10 +114,7 @@ export function createPlacements(
   now: number,
 ): Placement[] {
   const occupantCounts = countOccupants(existingPlacements);
-  const firstPlacedAt = existingPlacements.reduce(
-    (latest, { placedAt }) => Math.max(latest, placedAt + 1),
-    now,
-  );
+  const firstPlacedAt = getNextPlacedAt(existingPlacements, now);
   return Array.from({ length: count }, (_, offset) => {
     const layerIndex = Math.min(...occupantCounts);
     const slotIndex = occupantCounts.indexOf(layerIndex);

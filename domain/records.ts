@@ -14,7 +14,7 @@ export const MAX_PLACEMENT_SCALE = 2;
 export const idSchema = z.guid();
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int();
-export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 const unitIntervalSchema = z.number().min(0).max(1);
 // Length limits apply at input (text.ts): grapheme counts vary between Unicode versions.
 const nameSchema = z.string().min(1);

@@ -1,7 +1,7 @@
 import { createCameraRecord } from './cameras';
 import { applyChanges, markDeleted, reviseRecord } from './changes';
 import { filterNewerRecords, listRecords, mergeRecords } from './merge';
-import { createPlacements } from './placement';
+import { createPlacements, listPlacements } from './placement';
 import type { Camera, Library, RecordChanges, Sticker } from './records';
 import { selectCameras, selectCameraStickers, selectStickers } from './selectors';
 
@@ -29,10 +29,7 @@ function relocateStickers(library: Library, now: number): Sticker[] {
   );
   if (stickers.length === 0) return [];
   const cameraId = selectCameras(library)[0].id;
-  const existingPlacements = selectCameraStickers(library, cameraId).flatMap(
-    (sticker) => sticker.placement ?? [],
-  );
-  const placements = createPlacements(existingPlacements, stickers.length, now);
+  const placements = createPlacements(listPlacements(library, cameraId), stickers.length, now);
   // `updatedAt` grows by the minimum, so a user's later edit on another device still wins.
   return stickers.map((sticker, index) =>
     reviseRecord(sticker, { cameraId, placement: placements[index] }, sticker.updatedAt),

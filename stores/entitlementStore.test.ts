@@ -55,9 +55,7 @@ describe('purchases', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const entitlement = createEntitlement({ plan: 'annual', expiresAt: null });
     jest.spyOn(billing, 'purchasePlan').mockResolvedValue({ status: 'purchased', entitlement });
-    storage.onWrite = () => {
-      throw new Error('ENOSPC');
-    };
+    storage.failWrites('ENOSPC');
     await store.purchasePlan('annual');
     expect(store.getState().isPro).toBe(true);
     warn.mockRestore();

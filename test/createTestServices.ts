@@ -15,11 +15,11 @@ export function createTestServices(storage = createMemoryStorage()) {
     documentFiles,
     cacheFiles,
     billing: new FakeBillingService(keyValueStorage),
-    fonts: createTestFonts(storage),
+    fonts: createTestFonts(),
     haptics: { playHaptic: jest.fn() },
     photos: createFakePhotos(storage),
     segmentation: createFakeSegmentation(storage),
-    sharing: createFakeSharing(storage),
+    sharing: createFakeSharing(),
     syncPlatform: createDevSyncPlatform(storage, storage.createFileStorage('file:///cloud/')),
   } satisfies AppServices;
   return { ...services, storage };

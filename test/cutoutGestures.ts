@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { Point } from '@/domain/geometry';
 
-export const STAGE_SIZE = { width: 400, height: 400 };
+const STAGE_SIZE = { width: 400, height: 400 };
 
 /** Jest has no layout, and Cutout shows its photo only after the stage has been measured. */
 export async function layOutStage() {

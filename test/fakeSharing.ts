@@ -1,4 +1,3 @@
-import type { StorageServices } from '@/services/AppServices';
 import type { PngFile, SharingService } from '@/services/sharing/SharingService';
 
 export interface FakeSharing extends SharingService {
@@ -9,7 +8,7 @@ export interface FakeSharing extends SharingService {
 }
 
 /** Records the files that leave the app. */
-export function createFakeSharing(_storage: StorageServices): FakeSharing {
+export function createFakeSharing(): FakeSharing {
   const fake: FakeSharing = {
     sharedFiles: [],
     savedFiles: [],

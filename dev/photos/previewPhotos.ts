@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhotoOrigin } from '@/domain/records';
-import type { StorageServices } from '@/services/AppServices';
 import type { PhotoService } from '@/services/photos/PhotoService';
 import { decodeBrowserPhoto, readImageSize } from './browserDecoder';
 
@@ -19,7 +18,7 @@ export interface PreviewPhotos extends PhotoService {
 }
 
 /** `PhotoChooser` stands in for both the camera and the library picker. */
-export function createPreviewPhotos(_storage: StorageServices): PreviewPhotos {
+export function createPreviewPhotos(): PreviewPhotos {
   const store: PreviewPhotos['store'] = createStore(() => ({
     cameraAccess: 'granted',
     request: null,

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { StorageServices } from '@/services/AppServices';
 import type { PngFile, SharingService } from '@/services/sharing/SharingService';
 
 export interface PreviewSharing extends SharingService {
@@ -21,7 +20,7 @@ function downloadFile(file: PngFile): void {
 }
 
 /** A download stands in for the share sheet and for the photo library. */
-export function createPreviewSharing(_storage: StorageServices): PreviewSharing {
+export function createPreviewSharing(): PreviewSharing {
   const store: PreviewSharing['store'] = createStore(() => ({ photosAccess: 'granted' }));
   return {
     store,

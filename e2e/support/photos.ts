@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { SampleName } from '@/dev/samples/samplePhotos';
 import { expect, getButton } from './app';
 
-export async function openPhotoChooser(page: Page) {
+async function openPhotoChooser(page: Page) {
   await getButton(page, 'Add sticker').click();
   await getButton(page, /^Choose from library/).click();
 }

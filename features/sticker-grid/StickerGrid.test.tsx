@@ -149,9 +149,7 @@ describe('batch actions', () => {
   it('reports a failed write and keeps the selection', async () => {
     const { services } = await renderGrid();
     const warn = jest.spyOn(console, 'warn').mockImplementation();
-    services.storage.onWrite = () => {
-      throw new Error('Write failed.');
-    };
+    services.storage.failWrites('Write failed.');
     await selectCells('Cat', 'Dog');
     await pressButton('Delete');
     await pressButton('Delete');

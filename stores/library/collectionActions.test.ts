@@ -56,9 +56,7 @@ it('does not add a deleted sticker', async () => {
 
 it('adds no sticker when the write fails', async () => {
   const { store, storage, collection, stickerIds, listMembers } = await openLibraryWithCollection();
-  storage.onWrite = () => {
-    throw new Error('Write failed.');
-  };
+  storage.failWrites('Write failed.');
   await expect(store.addToCollection(collection.id, stickerIds)).rejects.toThrow('Write failed.');
   expect(listMembers()).toHaveLength(1);
 });

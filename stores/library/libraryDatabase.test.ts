@@ -59,9 +59,7 @@ test('no transaction runs after a failed load', async () => {
 test('a failed write leaves the published records unchanged', async () => {
   const { store, storage, getLibrary } = await openTestLibrary();
   const libraryBefore = getLibrary();
-  storage.onWrite = () => {
-    throw new Error('ENOSPC');
-  };
+  storage.failWrites('ENOSPC');
 
   await expect(store.addCamera()).rejects.toThrow('ENOSPC');
 

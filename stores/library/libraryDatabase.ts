@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { applyChanges, EMPTY_LIBRARY } from '@/domain/changes';
+import { applyChanges, EMPTY_LIBRARY, type LibraryTransaction } from '@/domain/changes';
 import type { LimitViolation } from '@/domain/limits';
 import type { Library, RecordChanges } from '@/domain/records';
 import type { FileStorage } from '@/services/files/FileStorage';
@@ -11,14 +11,6 @@ export interface LibraryState {
   library: Library;
   /** Keys of stored records that failed validation. They are never overwritten. */
   unreadableKeys: string[];
-}
-
-export interface LibraryTransaction {
-  /** The records when the transaction started. No other transaction runs until it ends. */
-  library: Library;
-  now: number;
-  /** Writes `changes` in one `multiSet`, then publishes the result. */
-  commitChanges(changes: RecordChanges): Promise<Library>;
 }
 
 export interface LibraryDatabase extends StoreApi<LibraryState> {

@@ -17,7 +17,7 @@ export function getRecordKey(tableName: TableName, id: string): string {
 }
 
 /** Reads any number of keys, in time that is linear in `keys.length`. */
-export async function readEntries(storage: KeyValueStorage, keys: readonly string[]) {
+async function readEntries(storage: KeyValueStorage, keys: readonly string[]) {
   const entries: (readonly [string, string | null])[] = [];
   for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
     entries.push(...(await storage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE))));

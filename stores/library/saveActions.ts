@@ -1,14 +1,13 @@
 import { reviseRecord } from '@/domain/changes';
 import { checkAddSticker, type LimitViolation } from '@/domain/limits';
 import { createStickerPaths, listStickerPaths } from '@/domain/paths';
-import { createPlacements } from '@/domain/placement';
+import { createPlacements, listPlacements } from '@/domain/placement';
 import { stickerSchema, type SourcePhoto, type Sticker, type StickerStyle } from '@/domain/records';
 import type { RenderedSticker } from '@/domain/renderedSticker';
 import { requireLiveRecord } from '@/domain/selectors';
 import { hasProStyling, normalizeStyle } from '@/domain/style';
 import { removeFiles } from './fileCleanup';
 import type { ActionResult, LibraryContext } from './libraryDatabase';
-import { listPlacements } from './stickerActions';
 
 export interface StickerContent {
   style: StickerStyle;

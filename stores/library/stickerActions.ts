@@ -1,15 +1,13 @@
 import { reviseRecord } from '@/domain/changes';
 import { planStickerDeletion } from '@/domain/deletion';
 import { checkMoveStickers } from '@/domain/limits';
-import { createPlacements } from '@/domain/placement';
+import { createPlacements, getNextPlacedAt, listPlacements } from '@/domain/placement';
 import { placementSchema, type Library, type Placement, type Sticker } from '@/domain/records';
-import { findLiveRecord, requireLiveRecord, selectCameraStickers } from '@/domain/selectors';
+import { findLiveRecord, requireLiveRecord } from '@/domain/selectors';
 import { releaseDeletedFiles } from './fileCleanup';
 import type { ActionResult, LibraryContext } from './libraryDatabase';
 
-export function listPlacements(library: Library, cameraId: string): Placement[] {
-  return selectCameraStickers(library, cameraId).flatMap((sticker) => sticker.placement ?? []);
-}
+export { listPlacements };
 
 function findLiveStickers(library: Library, stickerIds: readonly string[]): Sticker[] {
   return [...new Set(stickerIds)].flatMap((id) => findLiveRecord(library.stickers, id) ?? []);
@@ -22,10 +20,7 @@ export function createStickerActions(context: LibraryContext) {
     placeSticker: (stickerId: string, position: Omit<Placement, 'placedAt'>): Promise<void> =>
       database.runTransaction(async ({ library, now, commitChanges }) => {
         const sticker = requireLiveRecord(library.stickers, stickerId);
-        const placedAt = listPlacements(library, sticker.cameraId).reduce(
-          (latest, placement) => Math.max(latest, placement.placedAt + 1),
-          now,
-        );
+        const placedAt = getNextPlacedAt(listPlacements(library, sticker.cameraId), now);
         const placement = placementSchema.parse({ ...position, placedAt });
         await commitChanges({ stickers: [reviseRecord(sticker, { placement }, now)] });
       }),

@@ -111,9 +111,7 @@ describe('failures', () => {
 
   test('a full phone is told apart from a full cloud', async () => {
     const app = await launchSyncedApp();
-    app.services.storage.onWrite = () => {
-      throw new Error('ENOSPC');
-    };
+    app.services.storage.failWrites('ENOSPC');
 
     await syncWithFault(app, {});
 

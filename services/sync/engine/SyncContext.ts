@@ -1,13 +1,8 @@
-import type { Library, RecordChanges, Sticker, TableName } from '@/domain/records';
+import type { LibraryTransaction } from '@/domain/changes';
+import type { Library, Sticker, TableName } from '@/domain/records';
 import type { FileStorage } from '../../files/FileStorage';
 import type { CloudStore } from '../cloud/CloudStore';
 import type { CloudMirror } from './cloudMirror';
-
-export interface LocalTransaction {
-  library: Library;
-  now: number;
-  commitChanges(changes: RecordChanges): Promise<Library>;
-}
 
 /** The device's records. A transaction blocks the user's edits, so it never spans a request. */
 export interface LocalLibrary {
@@ -15,7 +10,7 @@ export interface LocalLibrary {
   /** False for a stored record that failed validation, which must not be overwritten. */
   isWritable(tableName: TableName, id: string): boolean;
   getDefaultCameraName(): string;
-  runTransaction(operation: (transaction: LocalTransaction) => Promise<void>): Promise<void>;
+  runTransaction(operation: (transaction: LibraryTransaction) => Promise<void>): Promise<void>;
 }
 
 export interface SyncProgress {

@@ -47,5 +47,3 @@ export function createObjectIndex() {
     },
   };
 }
-
-export type ObjectIndex = ReturnType<typeof createObjectIndex>;

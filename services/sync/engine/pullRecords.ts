@@ -1,13 +1,13 @@
-import { reviseRecord } from '@/domain/changes';
+import { reviseRecord, type LibraryTransaction } from '@/domain/changes';
 import { listReferencedPaths } from '@/domain/deletion';
 import { countRecords, filterNewerRecords, isNewerRecord, listRecords } from '@/domain/merge';
 import { listStickerPaths } from '@/domain/paths';
 import { TABLE_NAMES, type RecordChanges, type Sticker } from '@/domain/records';
-import { findLiveRecord } from '@/domain/selectors';
+import { compareNewestFirst, findLiveRecord } from '@/domain/selectors';
 import { planPull } from '@/domain/syncPlans';
 import { SYNC_DIRECTORY } from './cloudMirror';
 import { listIncompleteStickers, listMissingPaths, removeStickerFiles } from './localFiles';
-import type { LocalTransaction, SyncContext } from './SyncContext';
+import type { SyncContext } from './SyncContext';
 import { downloadObject, transferStickers } from './transfers';
 
 /** Outside the library's directories, where a file without a record would be removed. */
@@ -30,7 +30,7 @@ function listIncomingRecords({ local, mirror }: SyncContext): Required<RecordCha
 /** Commits the `records` that still win, then removes the files of the stickers they replace. */
 async function commitRecords(
   { files, local, mirror }: SyncContext,
-  { library, now, commitChanges }: LocalTransaction,
+  { library, now, commitChanges }: LibraryTransaction,
   records: RecordChanges,
 ): Promise<void> {
   const changes = planPull(records, {
@@ -85,7 +85,7 @@ async function planDownloads(context: SyncContext, incomingStickers: Sticker[]) 
 
   const downloads: StickerDownload[] = [];
   const plannedPaths = new Set<string>();
-  for (const sticker of [...stickers.values()].sort((a, b) => b.createdAt - a.createdAt)) {
+  for (const sticker of [...stickers.values()].sort(compareNewestFirst)) {
     const isIncoming = sticker !== library.stickers.get(sticker.id);
     if (isIncoming && !(await hasObtainableImages(context, sticker))) continue;
     const missingPaths = await listMissingPaths(files, listReferencedPaths(library, [sticker]));
