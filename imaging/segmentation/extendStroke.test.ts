@@ -45,6 +45,6 @@ test('a dot fills a gap that is thinner than a region', async () => {
   expect(labels).toEqual(getPixelLabels(DISC, viewport));
 });
 
-test('returns null for a stroke with no points', async () => {
-  expect(await extendKeepStroke(DISC, [], 5)).toBeNull();
+test('rejects a stroke with no points', async () => {
+  await expect(extendKeepStroke(DISC, [], 5)).rejects.toThrow('stroke.points');
 });

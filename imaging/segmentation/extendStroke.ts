@@ -43,14 +43,14 @@ function findEditablePixels({ viewport, labels }: Labeling, painted: Uint8Array)
   return flags;
 }
 
-/** Returns the area that a stroke paints, or null for a stroke with no points. */
+/** Returns the area that a stroke paints. */
 export async function extendStroke(
   photo: PixelSource,
   analysis: Analysis,
   request: StrokeRequest,
-): Promise<StrokeExtension | null> {
+): Promise<StrokeExtension> {
   const { stroke } = request;
-  if (stroke.points.length === 0) return null;
+  if (stroke.points.length === 0) throw new RangeError('stroke.points must not be empty.');
   const regionLabels = selectStrokeRegions(analysis, request);
   const viewport = createDetailViewport(
     getRegionBounds(analysis, regionLabels, photo, getStrokeCorners(stroke, photo)),

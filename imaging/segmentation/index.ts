@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Point } from '@/domain/geometry';
-import { renderImage } from '../images';
 import { analyzePhoto, type Analysis } from './analysis';
 import { extendStroke } from './extendStroke';
 import { selectSubject } from './selectSubject';
+import { patchMask } from './skia/maskPatch';
 import { drawMatte } from './skia/matte';
 import { createMaskSource, createPhotoSource } from './skia/pixelSources';
 import { drawStrokeExtension } from './skia/strokeLayer';
@@ -40,17 +40,18 @@ export function createPortableSegmenter(photo: SkImage): PortableSegmenter {
       const labeling = await selectSubject(source, await getAnalysis(), point);
       if (!labeling) return null;
       await yieldToEventLoop();
-      return renderImage(source, (canvas) => drawMatte(canvas, photo, labeling));
+      return patchMask(null, source, labeling.viewport.rect, (canvas) =>
+        drawMatte(canvas, photo, labeling),
+      );
     },
 
     async snapStroke(mask, stroke, earlierStrokes) {
       const request = { mask: createMaskSource(mask), stroke, earlierStrokes };
       const extension = await extendStroke(source, await getAnalysis(), request);
       await yieldToEventLoop();
-      return renderImage(source, (canvas) => {
-        if (mask) canvas.drawImage(mask, 0, 0);
-        if (extension) drawStrokeExtension(canvas, photo, extension, request);
-      });
+      return patchMask(mask, source, extension.viewport.rect, (canvas) =>
+        drawStrokeExtension(canvas, photo, extension, request),
+      );
     },
 
     dispose() {

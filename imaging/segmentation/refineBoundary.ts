@@ -21,7 +21,7 @@ const MAX_BAND_RADIUS = 10;
 /** The log odds in favor of the label that a pixel's region has. */
 const LABEL_PRIOR = 0.7;
 /** A component with a smaller share of the viewport is a speck or a pinhole. */
-const MIN_COMPONENT_SHARE = 0.004;
+const MIN_COMPONENT_SHARE = 0.008;
 
 export function createDetailViewport(rect: Rect): Viewport {
   return createViewport(rect, DETAIL_PIXEL_COUNT, 1);

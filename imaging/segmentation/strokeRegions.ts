@@ -23,10 +23,21 @@ const EXTENSION_WEIGHTS: CueWeights = {
 const MAX_REACH = 0.4;
 /** An Erase stroke corrects a part of the mask, so it never extends to more than this share. */
 const MAX_ERASED_SHARE = 0.4;
+/** An Erase extension above this share of the photo must have the colors of the background. */
+const MAX_UNSUPPORTED_SHARE = 0.025;
+/** How much more it may resemble the kept regions around it than the erased ones. */
+const SIMILARITY_MARGIN = 0.25;
+
+/** Returns whether erasing a candidate would take away a large part of the subject itself. */
+function isErasureExcessive(cues: Cues): boolean {
+  const resemblesSubject = cues.surroundSimilarity > cues.paintedSimilarity + SIMILARITY_MARGIN;
+  const isLarge = Math.exp(cues.size) > MAX_UNSUPPORTED_SHARE;
+  return (isLarge && resemblesSubject) || cues.unpaintedShare > MAX_ERASED_SHARE;
+}
 
 function scoreExtension(cues: Cues, mode: BrushStroke['mode']): number {
-  const isExcessive = mode === 'erase' && cues.unpaintedShare > MAX_ERASED_SHARE;
-  return isExcessive ? -Infinity : scoreCues(cues, EXTENSION_WEIGHTS);
+  if (mode === 'erase' && isErasureExcessive(cues)) return -Infinity;
+  return scoreCues(cues, EXTENSION_WEIGHTS);
 }
 
 function findPaintedRegions(
