@@ -11,8 +11,9 @@ import {
   test,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { editNewestSticker } from '../support/editor';
-import { getPaywall } from '../support/entitlement';
+import { cutOutSample } from '../support/cutout';
+import { editNewestSticker, saveSticker } from '../support/editor';
+import { getPaywall, grantPro } from '../support/entitlement';
 
 function updateStore(page: Page, fields: Partial<FakeBillingState>) {
   return page.evaluate((state) => peelcam.billing.updateState(state), fields);
@@ -64,6 +65,30 @@ test('paywall over the limit', async ({ page }) => {
   ]);
   await getButton(page, 'Add camera').click();
   await capturePaywall(page, 'over-limit');
+});
+
+test('paywall at the sticker limit', async ({ page }) => {
+  await openApp(page);
+  await seedLibrary(page, [{ stickers: createDiscSeeds(24) }, { name: 'Summer trip' }]);
+  await cutOutSample(page, 'sunflower');
+  await saveSticker(page, 'Everyday');
+  await capturePaywall(page, 'sticker-limit');
+  await getButton(getPaywall(page), 'Use another camera').click();
+  await captureScreen(page, 'paywall-cameras-with-room');
+});
+
+test('paywall for a subscriber', async ({ page }) => {
+  await openApp(page);
+  await seedLibrary(page, [{ stickers: createSampleSeeds(1) }, {}, {}]);
+  // Pro becomes active between the blocked action and the opening of the paywall.
+  await page.evaluate(async () => {
+    const { library } = peelcam.stores;
+    const blockedResult = await library.addCamera();
+    library.addCamera = async () => blockedResult;
+  });
+  await grantPro(page);
+  await getButton(page, 'Add camera').click();
+  await capturePaywall(page, 'already-pro');
 });
 
 test('paywall for Pro styling', async ({ page }) => {

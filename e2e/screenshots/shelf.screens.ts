@@ -47,3 +47,12 @@ test('load failure', async ({ page }) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'load-failure');
 });
+
+test('crash', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Settings').click();
+  // Settings reads the length of `unreadableKeys` while it renders.
+  await page.evaluate(() => peelcam.stores.library.setState({ unreadableKeys: undefined }));
+  await getButton(page, 'Restart').waitFor();
+  await captureScreen(page, 'crash');
+});
