@@ -1,15 +1,13 @@
 import { Screen } from '@/components/Screen';
 import { useLibrary } from '@/context/stores';
-import { findLiveRecord } from '@/domain/selectors';
 import { useExitWhen } from '@/hooks/useExitWhen';
-import { useLastDefined } from '@/hooks/useLastDefined';
+import { useScreenRecord } from '@/hooks/useScreenRecord';
 import { PlacementWorkspace } from './components/PlacementWorkspace';
 
 /** "Place on camera". Nothing is saved before "Done". */
 export function StickerPlacement({ stickerId }: { stickerId: string }) {
-  const liveSticker = useLibrary((library) => findLiveRecord(library.stickers, stickerId));
-  const sticker = useLastDefined(liveSticker);
+  const sticker = useScreenRecord((library) => library.stickers, stickerId);
   const camera = useLibrary((library) => library.cameras.get(sticker?.cameraId ?? ''));
-  useExitWhen(!liveSticker || !camera);
+  useExitWhen(sticker !== null && !camera);
   return sticker && camera ? <PlacementWorkspace sticker={sticker} camera={camera} /> : <Screen />;
 }

@@ -15,11 +15,11 @@ import { DARK_THEME, ThemeContext } from '@/context/theme';
 import type { SourcePhoto, Sticker } from '@/domain/records';
 import { useDraftLauncher } from '@/features/photo-source/hooks/useDraftLauncher';
 import { useAction } from '@/hooks/useAction';
+import { useScreenRecord } from '@/hooks/useScreenRecord';
 import { formatDate } from '@/i18n/dates';
 import { createSourceDraft } from '@/services/photos/draftFiles';
 import { ZoomablePhoto } from './components/ZoomablePhoto';
 import { useSourcePhoto } from './hooks/useSourcePhoto';
-import { useSticker } from './hooks/useSticker';
 
 function PhotoPanel({ sourcePhoto }: { sourcePhoto: SourcePhoto }) {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ function PhotoContent({ sticker }: { sticker: Sticker }) {
 
 export function OriginalPhoto({ stickerId }: { stickerId: string }) {
   const { t } = useTranslation();
-  const sticker = useSticker(stickerId);
+  const sticker = useScreenRecord((library) => library.stickers, stickerId);
   const isFocused = useIsFocused();
   return (
     <ThemeContext value={DARK_THEME}>

@@ -5,15 +5,15 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useStores } from '@/context/stores';
 import { useAction } from '@/hooks/useAction';
+import { useScreenRecord } from '@/hooks/useScreenRecord';
 import { StickerActions } from './components/StickerActions';
 import { StickerSummary } from './components/StickerSummary';
-import { useSticker } from './hooks/useSticker';
 
 export function StickerDetail({ stickerId }: { stickerId: string }) {
   const { t } = useTranslation();
   const { library } = useStores();
   const { confirmAction, showToast } = useOverlays();
-  const sticker = useSticker(stickerId);
+  const sticker = useScreenRecord((library) => library.stickers, stickerId);
 
   const [deleteSticker] = useAction(async () => {
     const isConfirmed = await confirmAction({

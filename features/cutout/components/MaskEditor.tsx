@@ -1,16 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BottomPanel } from '@/components/BottomPanel';
 import { Button } from '@/components/Button';
 import { HistoryButtons } from '@/components/HistoryButtons';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
 import type { Draft } from '@/domain/draft';
-import type { Size } from '@/domain/geometry';
-import { describeError } from '@/i18n/errors';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { BRUSH_SIZE, type ToolId } from '../config/tools';
 import { useCutoutNavigation } from '../hooks/useCutoutNavigation';
 import { useSubjectSelection } from '../hooks/useSubjectSelection';
@@ -25,7 +24,8 @@ import { ToolRow } from './ToolRow';
 
 export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSession }) {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
+  // useAction ignores a call during a run, whereas the session queues every edit.
+  const reportError = useErrorToast();
   const { history, maskBounds, pendingStrokes } = useStore(session.store);
   const selection = useSubjectSelection(session);
   const [openEditor, isOpeningEditor] = useCutoutNavigation(session, draft);
@@ -33,7 +33,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
   const [brushSize, setBrushSize] = useState<number>(BRUSH_SIZE.initial);
   const [isSnapped, setIsSnapped] = useState(true);
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const [stageSize, updateStageSize] = useLayoutSize();
   const brush = useMemo(
     () => (toolId === 'select' ? null : { mode: toolId, size: brushSize, isSnapped }),
     [brushSize, isSnapped, toolId],
@@ -43,21 +43,6 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
   const isEmpty = maskBounds === null;
   const hasPendingStrokes = pendingStrokes.length > 0;
 
-  // useAction ignores a call during a run, whereas the session queues every edit.
-  function reportFailure(edit: Promise<void>) {
-    edit.catch((error) => {
-      console.warn(error);
-      showToast(describeError(error), 'error');
-    });
-  }
-
-  function updateStageSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A screen below another one can report an empty layout.
-    if (layout.width > 0 && layout.height > 0) {
-      setStageSize({ width: layout.width, height: layout.height });
-    }
-  }
-
   return (
     <>
       <ScreenHeader
@@ -66,8 +51,8 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
           <HistoryButtons
             canUndo={history.past.length > 0 || hasPendingStrokes}
             canRedo={history.future.length > 0 && !hasPendingStrokes}
-            onUndo={() => reportFailure(session.undoEdit())}
-            onRedo={() => reportFailure(session.redoEdit())}
+            onUndo={() => session.undoEdit().catch(reportError)}
+            onRedo={() => session.redoEdit().catch(reportError)}
           />
         }
         actions={
@@ -89,7 +74,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
             size={stageSize}
             brush={brush}
             isPreviewing={isPreviewing}
-            onStroke={(stroke) => reportFailure(session.addStroke(stroke, isSnapped))}
+            onStroke={(stroke) => session.addStroke(stroke, isSnapped).catch(reportError)}
           />
         )}
         {brush && <BrushSizePreview size={brush.size} />}
@@ -110,7 +95,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
               isNewSticker={draft.stickerId === null}
               isFinding={isFinding}
               onSelectMainSubject={selection.selectMainSubject}
-              onRemoveSubject={(subjectId) => reportFailure(session.removeSubject(subjectId))}
+              onRemoveSubject={(subjectId) => session.removeSubject(subjectId).catch(reportError)}
             />
           )}
         </View>
@@ -120,7 +105,7 @@ export function MaskEditor({ draft, session }: { draft: Draft; session: CutoutSe
           canReset={listStrokes(history.present).length > 0}
           onToolChange={setToolId}
           onPreviewChange={setIsPreviewing}
-          onReset={() => reportFailure(session.removeStrokes())}
+          onReset={() => session.removeStrokes().catch(reportError)}
         />
       </BottomPanel>
     </>

@@ -1,12 +1,11 @@
 import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/services';
 import { useTheme } from '@/context/theme';
-import type { Size } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
-import { describeError } from '@/i18n/errors';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { SceneBuilder } from '@/imaging/rendering/scene';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
 import { recordPreview } from '../utils/recordPreview';
@@ -21,14 +20,10 @@ interface StickerPreviewProps {
 export function StickerPreview({ sceneBuilder, style, isComparing }: StickerPreviewProps) {
   const fontService = useServices().fonts;
   const { colors } = useTheme();
-  const { showToast } = useOverlays();
-  const [size, setSize] = useState<Size>();
+  const [size, updateSize] = useLayoutSize();
   const [picture, setPicture] = useState<SkPicture>();
-
-  const reportError = useEffectEvent((error: unknown) => {
-    console.warn(error);
-    showToast(describeError(error), 'error');
-  });
+  const showErrorToast = useErrorToast();
+  const reportError = useEffectEvent((error: unknown) => showErrorToast(error));
 
   useEffect(() => {
     if (!sceneBuilder || !size) return;
@@ -45,11 +40,6 @@ export function StickerPreview({ sceneBuilder, style, isComparing }: StickerPrev
 
   // The cleanup runs after the view has received the next picture.
   useEffect(() => () => picture?.dispose(), [picture]);
-
-  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const { width, height } = layout;
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
 
   return (
     <View onLayout={updateSize} style={styles.preview}>

@@ -8,14 +8,13 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/constants';
 import { useServices } from '@/context/services';
 import { useLibrary, useStores } from '@/context/stores';
-import { avoidLens, createPlacements } from '@/domain/placement';
+import { avoidLens, createPlacements, listPlacements } from '@/domain/placement';
 import type { Camera, Placement, Sticker } from '@/domain/records';
 import { selectCameraStickers } from '@/domain/selectors';
 import { CameraBackdrop } from '@/features/camera-model/components/CameraBackdrop';
 import { CameraCanvas } from '@/features/camera-model/components/CameraCanvas';
 import { useCameraView } from '@/features/camera-model/hooks/useCameraView';
 import { useAction } from '@/hooks/useAction';
-import { listPlacements } from '@/stores/library/stickerActions';
 import { createPlacementGesture, type GestureState } from '../utils/placementGesture';
 import { PlacementControls } from './PlacementControls';
 

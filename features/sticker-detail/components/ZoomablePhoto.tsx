@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants';
 import { fitRect, type Size } from '@/domain/geometry';
 import { useViewport } from '@/features/cutout/hooks/useViewport';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 const PAN_FINGER_COUNT = 1;
 
@@ -74,15 +75,10 @@ function PhotoStage({ uri, onError, stageSize }: ZoomablePhotoProps & { stageSiz
 
 /** Zooms with a pinch, a double tap or its button, and pans with a drag. */
 export function ZoomablePhoto(props: ZoomablePhotoProps) {
-  const [stageSize, setStageSize] = useState<Size>({ width: 0, height: 0 });
+  const [stageSize, updateStageSize] = useLayoutSize();
   return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setStageSize({ width: layout.width, height: layout.height })
-      }
-    >
-      {stageSize.height > 0 && <PhotoStage {...props} stageSize={stageSize} />}
+    <View style={styles.stage} onLayout={updateStageSize}>
+      {stageSize && <PhotoStage {...props} stageSize={stageSize} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants';
 import { useTheme } from '@/context/theme';
@@ -10,7 +11,6 @@ import type { SyncState } from '@/stores/sync/syncStore';
 import { STATUS_APPEARANCES, STATUS_TONES, type PanelStatus } from '../config/statusAppearances';
 import { useStatusAction } from '../hooks/useStatusAction';
 import { describeStatus } from '../utils/describeStatus';
-import { SyncProgressBar } from './SyncProgressBar';
 
 interface SyncStatusPanelProps {
   status: PanelStatus;
@@ -51,7 +51,7 @@ export function SyncStatusPanel({ status, state, provider }: SyncStatusPanelProp
           )}
         </View>
       </View>
-      {progress && <SyncProgressBar {...progress} />}
+      {progress && <ProgressBar label={t('sync.syncing.title')} {...progress} />}
       {action && !progress && (
         <Button
           label={t(`sync.action.${action}`)}

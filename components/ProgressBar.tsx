@@ -1,17 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
-import type { SyncProgress } from '@/services/sync/engine/SyncContext';
 
-export function SyncProgressBar({ completedCount, totalCount }: SyncProgress) {
-  const { t } = useTranslation();
+interface ProgressBarProps {
+  label: string;
+  completedCount: number;
+  totalCount: number;
+}
+
+export function ProgressBar({ label, completedCount, totalCount }: ProgressBarProps) {
   const styles = useStyles();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('sync.syncing.title')}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={totalCount}
       aria-valuenow={completedCount}
