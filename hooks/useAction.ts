@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
-import { describeError } from '@/i18n/errors';
+import { useErrorToast } from './useErrorToast';
 
 /** Wraps a user action: a call during a run is ignored, and a rejection shows an error toast. */
 export function useAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
 ): [runAction: (...actionArguments: Arguments) => Promise<void>, isRunning: boolean] {
-  const { showToast } = useOverlays();
+  const reportError = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
   // State updates are asynchronous, so only a ref stops a second tap in the same frame.
   const isRunningRef = useRef(false);
@@ -18,8 +17,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await action(...actionArguments);
     } catch (error) {
-      console.warn(error);
-      showToast(describeError(error), 'error');
+      reportError(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

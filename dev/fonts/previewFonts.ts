@@ -1,9 +1,8 @@
 import { Asset } from 'expo-asset';
-import type { StorageServices } from '@/services/AppServices';
 import type { FontService } from '@/services/fonts/FontService';
 import { listFallbackFonts } from './fallbackFonts';
 
-export function createPreviewFonts(_storage?: StorageServices): FontService {
+export function createPreviewFonts(): FontService {
   return {
     async readFont({ assetId }) {
       const response = await fetch(Asset.fromModule(assetId).uri);

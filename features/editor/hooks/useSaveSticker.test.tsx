@@ -48,9 +48,7 @@ test('two quick taps on each save button make one sticker', async () => {
 test('a full disk is named, and the edit stays on screen', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const { services, listStickers } = await openNewStickerEditor({ filterId: 'mono' });
-  services.storage.onWrite = () => {
-    throw new Error('ENOSPC: No space left on device');
-  };
+  services.storage.failWrites('ENOSPC: No space left on device');
 
   await saveToCurrentCamera();
 
@@ -138,6 +136,29 @@ test('an edit replaces both files and keeps the date, camera and placement', asy
   });
   expect(editedSticker.pngPath).not.toBe(sticker.pngPath);
   expect(editedSticker.thumbPath).not.toBe(sticker.thumbPath);
+});
+
+test('an edit of a sticker that was deleted meanwhile is saved as a new sticker', async () => {
+  const { stores, sticker, listStickers, waitForRoute } = await openSavedStickerEditor();
+  await pressOption('radio', 'Mono');
+  await act(() => stores.library.deleteStickers([sticker.id]));
+
+  await saveToCurrentCamera();
+
+  await waitForRoute('Shelf');
+  expect(listStickers()).toMatchObject([
+    { id: sticker.id, deleted: true },
+    { deleted: false, style: { filterId: 'mono' } },
+  ]);
+});
+
+test('a save that waits for another transaction already blocks the screen', async () => {
+  const { stores } = await openSavedStickerEditor();
+  void stores.library.runTransaction(() => new Promise(() => undefined));
+
+  await pressButton('Save sticker');
+
+  expect(screen.getByRole('button', { name: 'Save sticker' })).toBeBusy();
 });
 
 describe('a styled sticker after a lapse', () => {

@@ -24,8 +24,8 @@ interface SaveRequest {
   cameraId: string;
 }
 
-/** `savedSticker` is the sticker that `draft` edits, if any. */
-export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) {
+/** `editedRecord` is the record of `draft.stickerId`, if any. */
+export function useSaveSticker(draft: Draft, editedRecord: Sticker | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documentFiles, fonts, haptics } = useServices();
@@ -35,6 +35,8 @@ export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) 
   const listCameraOptions = useCameraOptions();
   const currentCamera = useCurrentCamera();
   const [isWriting, setIsWriting] = useState(false);
+  // Sync can delete the sticker during the edit, which is then saved as a new sticker.
+  const savedSticker = editedRecord?.deleted ? undefined : editedRecord;
 
   function chooseCamera(): Promise<string | undefined> {
     return showSheet<string>({ title: t('editor.chooseCamera') }, (close) => (
@@ -51,12 +53,11 @@ export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) 
       style,
       maskBytes: source.maskBytes,
       async renderImages() {
-        setIsWriting(true);
         const [textFonts] = await Promise.all([loadTextFonts(fonts, style), waitForPaint()]);
         return encodeScene(source.sceneBuilder.buildScene(style, textFonts));
       },
     };
-    if (draft.stickerId) return stores.library.editSticker(draft.stickerId, content);
+    if (savedSticker) return stores.library.editSticker(savedSticker.id, content);
     return stores.library.addSticker({
       ...content,
       id: draft.id,
@@ -79,8 +80,10 @@ export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) 
 
   /** Repeats a blocked save with the paywall's outcome. Returns null if the user backs out. */
   async function saveWithinLimits(request: SaveRequest): Promise<Sticker | null> {
+    setIsWriting(true);
     const result = await writeSticker(request);
     if (result.status === 'done') return result.value;
+    setIsWriting(false);
     const outcome = await openPaywall(result.violation);
     switch (outcome.kind) {
       case 'dismissed':
@@ -95,15 +98,14 @@ export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) 
     }
   }
 
-  /** The sticker is saved, so a failure from here on must not be reported as a failed save. */
   async function leaveEditor(sticker: Sticker): Promise<void> {
-    await stores.draft.discardDraft().catch(console.warn);
-    if (draft.stickerId) {
+    await stores.draft.discardDraft();
+    if (savedSticker) {
       haptics.playHaptic('success');
       navigation.goBack();
       return;
     }
-    stores.preferences.updatePreferences({ currentCameraId: sticker.cameraId }).catch(console.warn);
+    stores.preferences.selectCamera(sticker.cameraId);
     navigation.dispatch(StackActions.popTo('Shelf', { landingStickerId: sticker.id }));
   }
 

@@ -1,13 +1,14 @@
 import type { Draft } from '@/domain/draft';
 import type { Library, Sticker } from '@/domain/records';
 import { findLiveRecord } from '@/domain/selectors';
-import { normalizeStyle } from '@/domain/style';
+import { areStylesEqual, DEFAULT_STYLE, normalizeStyle } from '@/domain/style';
 import type { FileStorage } from '@/services/files/FileStorage';
 
 async function matchesSticker(draft: Draft, sticker: Sticker, files: FileStorage) {
   // At the cutout step, the draft's strokes are not in its mask yet.
   if (draft.step === 'cutout' || !draft.maskPath) return false;
-  if (JSON.stringify(normalizeStyle(draft.style)) !== JSON.stringify(sticker.style)) return false;
+  const draftStyle = normalizeStyle(draft.style) ?? DEFAULT_STYLE;
+  if (!areStylesEqual(draftStyle, sticker.style ?? DEFAULT_STYLE)) return false;
   if (!(await files.hasFile(sticker.maskPath))) return false;
   const draftMask = await files.readBytes(draft.maskPath);
   const savedMask = await files.readBytes(sticker.maskPath);
