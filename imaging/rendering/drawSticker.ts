@@ -127,25 +127,29 @@ function drawMaterial(context: DrawContext): void {
   coverRect(context, resampleShader(context, finish, bodyBounds, scale), bodyBounds);
 }
 
-/** Draws below the sticker, after the material, which must not cover the shadow. */
 function drawShadow({ canvas, scene, track }: DrawContext): void {
-  const { style, silhouette, shadowOffset } = scene;
+  const { style, silhouette, shadowOffset, coveredRegion } = scene;
   if (style.shadowOpacity === 0 || !silhouette) return;
-  const paint = createPaint(track, { opacity: style.shadowOpacity, blendMode: BlendMode.DstOver });
+  const paint = createPaint(track, { opacity: style.shadowOpacity });
   const rect = offsetRect(silhouette.rect, shadowOffset.x, shadowOffset.y);
+  if (coveredRegion) canvas.clipPath(coveredRegion, ClipOp.Difference, false);
   drawImageInRect(canvas, silhouette.image, rect, paint);
 }
 
-/** Draws the live preview, the saved PNG and every thumbnail. `canvas` must be transparent. */
+/** Draws the live preview, the saved PNG and every thumbnail. */
 export function drawSticker(canvas: SkCanvas, scene: Scene, viewport: Viewport): void {
   runWithResources((track) => {
     const context = { canvas, scene, viewport, track };
+    drawTransformed(canvas, viewport, () => drawShadow(context));
+    // A material covers everything in its layer, and must not cover the shadow.
+    if (scene.style.material === 'none') canvas.save();
+    else canvas.saveLayer();
     drawTransformed(canvas, viewport, () => drawBacking(context));
     drawSubject(context);
     drawTransformed(canvas, viewport, () => {
       drawText(context);
       drawMaterial(context);
-      drawShadow(context);
     });
+    canvas.restore();
   });
 }

@@ -27,6 +27,8 @@ export interface Scene {
   subject: Subject;
   frame: InstantFrame | null;
   outline: SkPath | null;
+  /** A region that the outline covers completely, so nothing below it needs drawing. */
+  coveredRegion: SkPath | null;
   text: TextBlock | null;
   textPlate: SkPath | null;
   /** The blurred shape of the sticker, for its shadow and material. */
@@ -88,14 +90,19 @@ export function createSceneBuilder(cutout: SkImage) {
     };
   }
 
-  function blurSilhouette(frame: InstantFrame | null, borders: SkPath[], bounds: Rect) {
+  function blurSilhouette(
+    frame: InstantFrame | null,
+    { outline, textPlate }: Pick<Scene, 'outline' | 'textPlate'>,
+    bounds: Rect,
+  ) {
     return runWithResources((track) => {
       const colorFilter = track(Skia.ColorFilter.MakeBlend(Skia.Color('black'), BlendMode.SrcIn));
       const paint = createPaint(track, { colorFilter });
       return getScratchSurface().blurShape(bounds, SILHOUETTE_SIGMA, (canvas) => {
         if (frame) return drawCard(canvas, frame, paint);
+        if (outline) return canvas.drawPath(outline, paint);
         drawImageInRect(canvas, cutout, subject.rect, paint);
-        borders.forEach((path) => canvas.drawPath(path, paint));
+        if (textPlate) canvas.drawPath(textPlate, paint);
       });
     });
   }
@@ -120,7 +127,9 @@ export function createSceneBuilder(cutout: SkImage) {
       const hasShadow = style.shadowOpacity > 0;
       const silhouette =
         hasShadow || style.material !== 'none'
-          ? caches.silhouette.getValue(shapeKey, () => blurSilhouette(frame, borders, bodyBounds))
+          ? caches.silhouette.getValue(shapeKey, () =>
+              blurSilhouette(frame, { outline, textPlate }, bodyBounds),
+            )
           : null;
       const [x, y] = [style.shadowOffset.x, style.shadowOffset.y].map((offset) =>
         clampNumber(offset, -MAX_SHADOW_OFFSET, MAX_SHADOW_OFFSET),
@@ -132,6 +141,7 @@ export function createSceneBuilder(cutout: SkImage) {
         subject,
         frame,
         outline,
+        coveredRegion: outline && !frame ? getContour() : null,
         text,
         textPlate,
         silhouette,
