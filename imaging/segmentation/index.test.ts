@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 import { createPaint } from '@/test/photoFixtures';
-import { getIou } from '@/test/segmentationScenes';
+import { countLabels, getIou } from '@/test/segmentationScenes';
 import { readAlpha } from '../alpha';
-import { renderImage } from '../images';
+import { decodeImage, renderImage } from '../images';
 import { createPortableSegmenter } from '.';
 
 const SIZE = { width: 400, height: 300 };
@@ -106,6 +107,17 @@ describe('snapStroke', () => {
     expect([100, 141, 159, 200].map((y) => getAlphaAt(alpha, { x: 110, y }))).toEqual([
       255, 0, 0, 255,
     ]);
+  });
+
+  test("keeps an Erase dot on a dog's face from spreading over its fur", async () => {
+    const dogSegmenter = createPortableSegmenter(decodeImage(readFileSync('dev/samples/dog.jpg')));
+    const mask = await dogSegmenter.segmentSubject({ x: 256, y: 256 });
+    const result = await dogSegmenter.snapStroke(
+      mask,
+      createDot('erase', { x: 200, y: 220 }, 13),
+      [],
+    );
+    expect(countLabels(readLabels(result)) / countLabels(readLabels(mask))).toBeGreaterThan(0.93);
   });
 
   test('erases a faint haze under the whole brush', async () => {
