@@ -1,5 +1,11 @@
-import { BASE_TIME, buildCamera, buildLibrary, buildSticker } from '@/test/builders';
-import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
+import {
+  BASE_TIME,
+  buildCamera,
+  buildCollection,
+  buildCollectionItems,
+  buildLibrary,
+  buildSticker,
+} from '@/test/builders';
 import { applyChanges, markDeleted } from './changes';
 import { listCoverStickers, listStickerCollections, selectCollectionStickers } from './collections';
 import type { RecordChanges } from './records';
@@ -20,37 +26,37 @@ describe('selectCollectionStickers', () => {
   const selectAfter = (changes: RecordChanges) =>
     selectCollectionStickers(applyChanges(library, changes), collection.id);
 
-  it('lists the stickers newest first', () => {
+  test('lists the stickers newest first', () => {
     expect(selectAfter({})).toEqual(stickers);
   });
 
-  it('lists a sticker with two live items once', () => {
+  test('lists a sticker with two live items once', () => {
     const collectionItems = buildCollectionItems(collection, [stickers[0]]);
     expect(selectAfter({ collectionItems })).toEqual(stickers);
   });
 
-  it('ignores a live item of a deleted sticker', () => {
+  test('ignores a live item of a deleted sticker', () => {
     expect(selectAfter({ stickers: [markDeleted(stickers[0], 0)] })).toEqual(stickers.slice(1));
   });
 
-  it('ignores an item whose sticker has not been synced yet', () => {
+  test('ignores an item whose sticker has not been synced yet', () => {
     const collectionItems = buildCollectionItems(collection, [
       buildSticker({ cameraId: camera.id }),
     ]);
     expect(selectAfter({ collectionItems })).toEqual(stickers);
   });
 
-  it('ignores the live items of a deleted collection', () => {
+  test('ignores the live items of a deleted collection', () => {
     expect(selectAfter({ collections: [markDeleted(collection, 0)] })).toEqual([]);
   });
 
-  it('returns the same array after a change to another table', () => {
+  test('returns the same array after a change to another table', () => {
     expect(selectAfter({ cameras: [camera] })).toBe(selectAfter({}));
   });
 });
 
 describe('listStickerCollections', () => {
-  it('lists only live collections that contain the sticker', () => {
+  test('lists only live collections that contain the sticker', () => {
     const deletedCollection = buildCollection({ deleted: true });
     const changedLibrary = applyChanges(library, {
       collections: [buildCollection(), deletedCollection],
@@ -63,15 +69,15 @@ describe('listStickerCollections', () => {
 describe('listCoverStickers', () => {
   const withCover = { ...collection, coverStickerId: stickers[3].id };
 
-  it('is a mosaic of the four newest stickers until a cover is chosen', () => {
+  test('is a mosaic of the four newest stickers until a cover is chosen', () => {
     expect(listCoverStickers(library, collection)).toEqual(stickers.slice(0, 4));
   });
 
-  it('is the chosen sticker alone', () => {
+  test('is the chosen sticker alone', () => {
     expect(listCoverStickers(library, withCover)).toEqual([stickers[3]]);
   });
 
-  it.each([
+  test.each([
     ['deleted', { stickers: [markDeleted(stickers[3], 0)] }],
     ['removed', { collectionItems: [markDeleted(items[3], 0)] }],
   ])('is the newest sticker after the cover sticker is %s', (_, changes) => {

@@ -10,13 +10,18 @@ export interface Size {
 
 export type Rect = Point & Size;
 
-/** Returns the largest integer size with the same aspect ratio whose sides are at most `maxSide`. */
-export function limitSize({ width, height }: Size, maxSide: number): Size {
-  const scale = Math.min(1, maxSide / Math.max(width, height));
+/** Returns the integer size with the same aspect ratio whose longer side is `longerSide`. */
+export function scaleSize({ width, height }: Size, longerSide: number): Size {
+  const scale = longerSide / Math.max(width, height);
   return {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+/** Returns the largest integer size with the same aspect ratio whose sides are at most `maxSide`. */
+export function limitSize(size: Size, maxSide: number): Size {
+  return scaleSize(size, Math.min(maxSide, Math.max(size.width, size.height)));
 }
 
 /** Scales `content` to fit inside `container`, and centers it. */

@@ -55,13 +55,13 @@ test('a freed slot is used again', () => {
   expect(createPlacements(placements, 1, 50)).toEqual([{ ...freed, placedAt: 50 }]);
 });
 
-test('a new sticker avoids one that was placed by hand', () => {
+test('a new sticker avoids one that was placed manually', () => {
   const [first] = createPlacements([], 1, 0);
-  const handPlaced = { ...first, u: first.u - 0.08, v: first.v + 0.1, scale: 1.8 };
+  const manualPlacement = { ...first, u: first.u - 0.08, v: first.v + 0.1, scale: 1.8 };
 
-  const [next] = createPlacements([handPlaced], 1, 0);
+  const [next] = createPlacements([manualPlacement], 1, 0);
 
-  expect(getDistance(next, handPlaced)).toBeGreaterThan(getRadius(handPlaced));
+  expect(getDistance(next, manualPlacement)).toBeGreaterThan(getRadius(manualPlacement));
 });
 
 test('the 25th sticker is offset from the one below it', () => {

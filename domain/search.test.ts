@@ -1,5 +1,10 @@
-import { buildCamera, buildLibrary, buildSticker } from '@/test/builders';
-import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
+import {
+  buildCamera,
+  buildCollection,
+  buildCollectionItems,
+  buildLibrary,
+  buildSticker,
+} from '@/test/builders';
 import { searchStickers } from './search';
 import { DEFAULT_STYLE } from './style';
 
@@ -16,7 +21,7 @@ function isMatch(query: string, { text = '', cameraName = '-', collectionFields 
   return searchStickers(library, stickers, query).length === 1;
 }
 
-it.each([
+test.each([
   ['cafe', 'CAFÉ'],
   ['CUMPLEAÑOS', 'cumpleanos'],
   ['café', 'Cafe\u0301'],
@@ -34,30 +39,30 @@ it.each([
   expect(isMatch(query, { text })).toBe(true);
 });
 
-it('does not read the query as a pattern', () => {
+test('does not read the query as a pattern', () => {
   expect(isMatch('.*', { text: 'Cat' })).toBe(false);
 });
 
-it('finds a sticker by its camera name', () => {
+test('finds a sticker by its camera name', () => {
   expect(isMatch('holi', { cameraName: 'Holidays' })).toBe(true);
 });
 
-it('finds a sticker by its collection name', () => {
+test('finds a sticker by its collection name', () => {
   expect(isMatch('trip', { collectionFields: { name: 'Summer trip' } })).toBe(true);
 });
 
-it('ignores the name of a deleted collection', () => {
+test('ignores the name of a deleted collection', () => {
   expect(isMatch('trip', { collectionFields: { name: 'Trip', deleted: true } })).toBe(false);
 });
 
-it('matches each word in any field', () => {
+test('matches each word in any field', () => {
   expect(isMatch('miso pets', { text: 'Miso', cameraName: 'Pets' })).toBe(true);
 });
 
-it('requires every word', () => {
+test('requires every word', () => {
   expect(isMatch('miso dog', { text: 'Miso', cameraName: 'Pets' })).toBe(false);
 });
 
-it('keeps every sticker for a blank query', () => {
+test('keeps every sticker for a blank query', () => {
   expect(isMatch('  ', {})).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { getCornerAlphas, getPixel } from '@/test/pngPixels';
 import {
   createDiscSeeds,
   expect,
@@ -8,7 +9,7 @@ import {
   test,
 } from './support/app';
 import { getCellCheckboxes, getCells, openGrid } from './support/grid';
-import { captureSharedFile, getCornerAlphas, getPixel } from './support/sharing';
+import { captureSharedFile } from './support/sharing';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

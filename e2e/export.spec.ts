@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { getCornerAlphas, getPixel } from '@/test/pngPixels';
 import { createDiscSeeds, expect, getButton, openApp, seedLibrary, test } from './support/app';
 import { saveSticker } from './support/editor';
 import { choosePhotoFile, openNewestSticker } from './support/photos';
-import { captureSharedFile, getCornerAlphas, getPixel } from './support/sharing';
+import { captureSharedFile } from './support/sharing';
 import { dragFingers, getPoint } from './support/touch';
 
 const PADDING = 16;

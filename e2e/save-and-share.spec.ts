@@ -1,8 +1,9 @@
+import { getCornerAlphas, getPixel } from '@/test/pngPixels';
 import { expect, getButton, getText, openApp, test } from './support/app';
 import { cutOutSample } from './support/cutout';
 import { saveSticker } from './support/editor';
 import { openNewestSticker } from './support/photos';
-import { captureSharedFile, getCornerAlphas, getPixel } from './support/sharing';
+import { captureSharedFile } from './support/sharing';
 
 test('a sticker lifted from a photo survives restarts and is shared as a transparent PNG', async ({
   page,

@@ -1,3 +1,4 @@
+import { getCornerAlphas } from '@/test/pngPixels';
 import { expect, getButton, openApp, seedLibrary, test } from './support/app';
 import {
   getModel,
@@ -7,7 +8,7 @@ import {
   pollPixelCount,
   waitForDecal,
 } from './support/cameraModel';
-import { captureSharedFile, getCornerAlphas } from './support/sharing';
+import { captureSharedFile } from './support/sharing';
 import { dragFingers, getPoint } from './support/touch';
 
 const RED = '#D9564A';

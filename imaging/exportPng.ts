@@ -1,5 +1,5 @@
 import { FilterMode, type SkImage } from '@shopify/react-native-skia';
-import type { Size } from '@/domain/geometry';
+import { scaleSize, type Size } from '@/domain/geometry';
 import { decodeImage, encodePng, getImageSize, renderImage, resizeImage } from './images';
 import { createImageFromPixels, readPixels } from './pixels';
 import { createImageShader, createPaint, createRuntimeShader } from './rendering/drawing';
@@ -27,14 +27,6 @@ half4 main(float2 position) {
   float4 quantizedColor = min(floor(straightColor * 255.0 / steps + 0.5) * steps / 255.0, 1.0);
   return half4(quantizedColor.rgb * quantizedColor.a, quantizedColor.a);
 }`;
-
-function scaleSize({ width, height }: Size, longerSide: number): Size {
-  const scale = longerSide / Math.max(width, height);
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
 
 /** Centers `image` in a PNG of `size`. */
 function encodeQuantizedPng(image: SkImage, size: Size, colorStep: number): Uint8Array {

@@ -2,7 +2,15 @@ import { createCameraRecord } from '@/domain/cameras';
 import { applyChanges, EMPTY_LIBRARY } from '@/domain/changes';
 import { createId } from '@/domain/ids';
 import { createStickerPaths, getPhotoPath } from '@/domain/paths';
-import type { Camera, Library, RecordChanges, SourcePhoto, Sticker } from '@/domain/records';
+import type {
+  Camera,
+  Collection,
+  CollectionItem,
+  Library,
+  RecordChanges,
+  SourcePhoto,
+  Sticker,
+} from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import type { NewSticker, StickerContent } from '@/stores/library/saveActions';
 import type { MemoryStorage } from './memoryStorage';
@@ -40,6 +48,32 @@ export function buildStickers(
   fields: Parameters<typeof buildSticker>[0],
 ): Sticker[] {
   return Array.from({ length: count }, () => buildSticker(fields));
+}
+
+export function buildCollection(fields: Partial<Collection> = {}): Collection {
+  return {
+    id: createId(),
+    name: 'Test collection',
+    coverStickerId: null,
+    createdAt: BASE_TIME,
+    updatedAt: BASE_TIME,
+    deleted: false,
+    ...fields,
+  };
+}
+
+export function buildCollectionItems(
+  collection: Collection,
+  stickers: readonly Sticker[],
+): CollectionItem[] {
+  return stickers.map((sticker) => ({
+    id: createId(),
+    collectionId: collection.id,
+    stickerId: sticker.id,
+    addedAt: BASE_TIME,
+    updatedAt: BASE_TIME,
+    deleted: false,
+  }));
 }
 
 export function buildLibrary(records: RecordChanges): Library {

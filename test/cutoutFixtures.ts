@@ -5,6 +5,7 @@ import { readAlpha } from '@/imaging/alpha';
 import { encodePng, renderImage } from '@/imaging/images';
 import { importPhoto } from '@/services/photos/importPhoto';
 import type { TestServices } from './createTestServices';
+import { createPaint } from './photoFixtures';
 
 export const PHOTO_SIZE = { width: 200, height: 100 };
 
@@ -13,11 +14,9 @@ export function drawRectImage(
   rect: Rect,
   { size = PHOTO_SIZE as Size, color = 'white', background = 'transparent' } = {},
 ): SkImage {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
   return renderImage(size, (canvas) => {
     canvas.clear(Skia.Color(background));
-    canvas.drawRect(rect, paint);
+    canvas.drawRect(rect, createPaint(color));
   });
 }
 

@@ -21,7 +21,7 @@ const IMAGE_FORMATS = { jpg: ImageFormat.JPEG, png: ImageFormat.PNG };
 export function createFakePhotos({ cacheFiles }: StorageServices): FakePhotos {
   const pathsByUri = new Map<string, string>();
   const fake: FakePhotos = {
-    pickResult: { status: 'canceled' },
+    pickResult: { status: 'cancelled' },
     pendingPhoto: null,
     decodedCount: 0,
     async createPickedPhoto(bytes, fields = {}) {

@@ -1,8 +1,8 @@
-import { Skia } from '@shopify/react-native-skia';
 import { createId } from '@/domain/ids';
 import { decodeImage, encodePng, getImageSize, renderImage } from '@/imaging/images';
 import type { StorageServices } from '@/services/AppServices';
 import type { SegmentationService } from '@/services/segmentation/SegmentationService';
+import { createPaint } from './photoFixtures';
 
 export interface FakeSegmentation extends SegmentationService {
   delayMs: number;
@@ -21,9 +21,7 @@ export function createFakeSegmentation({ cacheFiles }: StorageServices): FakeSeg
       const size = getImageSize(decodeImage(await cacheFiles.readUri(photoUri)));
       const [x, y] = [Math.floor(size.width / 4), Math.floor(size.height / 4)];
       const bounds = { x, y, width: 2 * x, height: 2 * y };
-      const paint = Skia.Paint();
-      paint.setColor(Skia.Color('white'));
-      const mask = renderImage(size, (canvas) => canvas.drawRect(bounds, paint));
+      const mask = renderImage(size, (canvas) => canvas.drawRect(bounds, createPaint('white')));
       const maskPath = `masks/${createId()}.png`;
       await cacheFiles.writeBytes(maskPath, encodePng(mask));
       return { maskUri: cacheFiles.getUri(maskPath), bounds };

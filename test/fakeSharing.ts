@@ -14,6 +14,7 @@ export function createFakeSharing(): FakeSharing {
     savedFiles: [],
     copiedFiles: [],
     photosAccess: 'granted',
+    sharePng: async (file) => void fake.sharedFiles.push(file),
     sharePngs: async (files) => void fake.sharedFiles.push(...files),
     async saveToPhotos(file) {
       if (fake.photosAccess === 'denied') return 'denied';

@@ -1,6 +1,5 @@
 import './mockFlashList';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Sticker } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { BASE_TIME, buildSticker } from './builders';
@@ -30,16 +29,4 @@ export function getCell(text: string) {
 export async function selectCells(...texts: string[]) {
   await pressButton('Select');
   for (const text of texts) fireEvent.press(getCell(text));
-}
-
-/** Call before rendering. Returns a function that presses Android's back button. */
-export function mockBackButton(): () => void {
-  type Listener = Parameters<typeof BackHandler.addEventListener>[1];
-  let listeners: Listener[] = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-    listeners = [listener, ...listeners];
-    return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
-  });
-  const event = { type: 'hardwareBackPress', timeStamp: 0 };
-  return () => act(() => void listeners.some((listener) => listener(event)));
 }

@@ -1,16 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import type { Draft } from '@/domain/draft';
 import { decodeImage } from '@/imaging/images';
 import { importTestPhoto } from './cutoutFixtures';
 import { layOutStage } from './cutoutGestures';
+import { pressButton } from './pressButton';
 import { loadTestApp, renderScreen } from './renderScreen';
-
-export const getButton = (name: string) => screen.getByRole('button', { name });
-
-export async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Shows Cutout above the shelf with a draft of `photoBytes`. */
 export async function openCutoutScreen(

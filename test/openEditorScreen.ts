@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { OverlayLayer } from '@/components/OverlayLayer';
 import { getDraftDirectory, type Draft } from '@/domain/draft';
 import type { RecordChanges, StickerStyle } from '@/domain/records';
@@ -67,11 +67,6 @@ export async function openSavedStickerEditor(style: Partial<StickerStyle> | null
   });
   const draft = await createEditDraft(services, sticker, sourcePhoto);
   return { ...(await openEditor(services, draft)), sticker };
-}
-
-export async function pressOption(role: 'tab' | 'radio', name: string | RegExp) {
-  const option = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(option));
 }
 
 export async function saveToCurrentCamera() {

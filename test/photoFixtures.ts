@@ -1,7 +1,7 @@
 import { ImageFormat, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { PNG } from 'pngjs';
 import type { Size } from '@/domain/geometry';
 import { decodeImage, encodePng, renderImage } from '@/imaging/images';
+import { decodePng, getPixel } from './pngPixels';
 
 export function createPaint(color: string) {
   const paint = Skia.Paint();
@@ -43,11 +43,10 @@ export function addExif(jpegBytes: Uint8Array, orientation: number, trailingByte
 /** Decodes any image file. `getPixel` returns unpremultiplied red, green, blue and alpha. */
 export function readImageFile(bytes: Uint8Array) {
   const image = decodeImage(bytes);
-  const { width, height, data } = PNG.sync.read(Buffer.from(encodePng(image)));
+  const png = decodePng(encodePng(image));
   image.dispose();
-  function getPixel(x: number, y: number): number[] {
-    const offset = 4 * (Math.floor(y) * width + Math.floor(x));
-    return [...data.subarray(offset, offset + 4)];
-  }
-  return { size: { width, height }, getPixel };
+  return {
+    size: { width: png.width, height: png.height },
+    getPixel: (x: number, y: number) => getPixel(png, x, y),
+  };
 }

@@ -5,12 +5,13 @@ import {
   type SkImage,
   type SkPaint,
 } from '@shopify/react-native-skia';
-import { PNG } from 'pngjs';
 import type { StickerStyle } from '@/domain/records';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { renderImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
+import { createPaint } from './photoFixtures';
+import { decodePng } from './pngPixels';
 import { createTestFonts } from './testFonts';
 
 export interface TestSubject {
@@ -26,8 +27,7 @@ export function drawSquareImage(
   draw: (canvas: SkCanvas, paint: SkPaint) => void,
   { color = 'white', background = 'transparent', sigma = 0 } = {},
 ): SkImage {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
+  const paint = createPaint(color);
   if (sigma > 0)
     paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null));
   return renderImage({ width: side, height: side }, (canvas) => {
@@ -51,9 +51,9 @@ export function createDiscSubject(diameter = 128): TestSubject {
   };
 }
 
-/** Decodes with pngjs, so that a test does not depend on the decoder of the code under test. */
+/** Lists every pixel with its position and its unpremultiplied channels. */
 export function decodePixels(pngBytes: Uint8Array) {
-  const { width, height, data } = PNG.sync.read(Buffer.from(pngBytes));
+  const { width, height, data } = decodePng(pngBytes);
   const pixels = Array.from({ length: width * height }, (_, index) => ({
     x: index % width,
     y: Math.floor(index / width),

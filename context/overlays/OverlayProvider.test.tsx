@@ -1,7 +1,8 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import '@/i18n';
+import { mockBackButton } from '@/test/mockBackButton';
+import { pressButton } from '@/test/pressButton';
 import { OverlayProvider, useOverlays } from './OverlayProvider';
 
 const CONFIRMATION = { title: 'Delete it?', message: 'It is gone for good.', confirmLabel: 'Yes' };
@@ -26,7 +27,7 @@ function openNameForm(onSubmit) {
 
 async function submitName(name) {
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await pressButton('Save');
 }
 
 test('a confirmation resolves to true when its button is pressed', async () => {
@@ -38,11 +39,10 @@ test('a confirmation resolves to true when its button is pressed', async () => {
 });
 
 test("Android's back button dismisses a confirmation", async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockBackButton();
   const answer = openOverlay(({ confirmAction }) => confirmAction(CONFIRMATION));
-  const [, handleBackPress] = addEventListener.mock.lastCall;
 
-  act(() => void handleBackPress());
+  pressBack();
 
   expect(await answer).toBe(false);
 });

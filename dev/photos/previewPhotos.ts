@@ -38,7 +38,7 @@ export function createPreviewPhotos(): PreviewPhotos {
         return { status: cameraAccess === 'denied' ? 'cameraDenied' : 'cameraUnavailable' };
       }
       const uri = await openChooser(origin);
-      if (uri === null) return { status: 'canceled' };
+      if (uri === null) return { status: 'cancelled' };
       const takenAt = origin === 'camera' ? Date.now() : null;
       return { status: 'picked', photo: { ...(await readImageSize(uri)), uri, origin, takenAt } };
     },

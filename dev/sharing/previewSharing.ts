@@ -24,6 +24,7 @@ export function createPreviewSharing(): PreviewSharing {
   const store: PreviewSharing['store'] = createStore(() => ({ photosAccess: 'granted' }));
   return {
     store,
+    sharePng: async (file) => downloadFile(file),
     sharePngs: async (files) => files.forEach(downloadFile),
     async saveToPhotos(file) {
       if (store.getState().photosAccess === 'denied') return 'denied';

@@ -1,6 +1,7 @@
 import { Canvas } from '@react-three/fiber';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCamera, buildSticker } from '@/test/builders';
+import { getButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const CAMERA = buildCamera({ name: 'Trips' });
@@ -23,7 +24,7 @@ test('a screen reader turns the camera and hears the face', async () => {
 describe('when GL fails to start', () => {
   beforeEach(() => {
     // React logs every error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    jest.spyOn(console, 'error').mockImplementation();
     Canvas.mockImplementation(() => {
       throw new Error('Error creating WebGL context.');
     });
@@ -38,7 +39,7 @@ describe('when GL fails to start', () => {
     await renderShelf();
 
     expect(screen.getByText(/3D view isn’t available/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Sticker from/ })).toBeOnTheScreen();
+    expect(getButton(/^Sticker from/)).toBeOnTheScreen();
   });
 
   test('the save animation ends', async () => {

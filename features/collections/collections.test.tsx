@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listStickerCollections, selectCollections } from '@/domain/collections';
-import { buildCamera } from '@/test/builders';
-import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
+import { buildCamera, buildCollection, buildCollectionItems } from '@/test/builders';
 import { buildTextStickers, getCell, listCellTexts } from '@/test/gridScreen';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton, pressControl, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const camera = buildCamera();
@@ -29,7 +28,7 @@ async function chooseMenuAction(name: string) {
 }
 
 describe('Collections', () => {
-  it('opens a new collection', async () => {
+  test('opens a new collection', async () => {
     const { services } = await loadTestApp();
     await renderScreen(services, 'Collections');
     await pressButton('New collection');
@@ -38,13 +37,13 @@ describe('Collections', () => {
     expect(screen.getByText('Nothing in this collection')).toBeOnTheScreen();
   });
 
-  it('offers only the other stickers for adding', async () => {
+  test('offers only the other stickers for adding', async () => {
     await openPets();
     await pressButton('Add stickers');
     expect(listCellTexts()).toEqual(['Tram']);
   });
 
-  it('lists an added sticker', async () => {
+  test('lists an added sticker', async () => {
     await openPets();
     await pressButton('Add stickers');
     fireEvent.press(getCell('Tram'));
@@ -52,23 +51,23 @@ describe('Collections', () => {
     expect(listCellTexts()).toEqual(['Cat', 'Dog', 'Tram']);
   });
 
-  it('shows a new name in the list', async () => {
+  test('shows a new name in the list', async () => {
     await openPets();
     await chooseMenuAction('Rename');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Animals');
     await pressButton('Save');
     await pressButton('Back');
-    expect(screen.getByRole('button', { name: 'Animals, 2 stickers' })).toBeOnTheScreen();
+    expect(getButton('Animals, 2 stickers')).toBeOnTheScreen();
   });
 
-  it('sets the chosen cover', async () => {
+  test('sets the chosen cover', async () => {
     const { getLibrary } = await openPets();
     await chooseMenuAction('Choose cover');
-    await act(async () => void fireEvent.press(getCell('Dog')));
+    await pressElement(getCell('Dog'));
     expect(selectCollections(getLibrary())[0].coverStickerId).toBe(dog.id);
   });
 
-  it('restores the mosaic', async () => {
+  test('restores the mosaic', async () => {
     const { stores, getLibrary } = await openPets();
     await act(() => stores.library.setCollectionCover(pets.id, dog.id));
     await pressButton('Choose cover');
@@ -76,7 +75,7 @@ describe('Collections', () => {
     expect(selectCollections(getLibrary())[0].coverStickerId).toBeNull();
   });
 
-  it('returns to the list after a confirmed deletion', async () => {
+  test('returns to the list after a confirmed deletion', async () => {
     await openPets();
     await chooseMenuAction('Delete collection');
     await pressButton('Delete collection');
@@ -85,19 +84,19 @@ describe('Collections', () => {
 });
 
 describe('Sticker Detail', () => {
-  it('adds the sticker to a checked collection', async () => {
+  test('adds the sticker to a checked collection', async () => {
     const { services, getLibrary } = await loadApp();
     await renderScreen(services, 'StickerDetail', { stickerId: tram.id });
     await pressButton('Add to collection');
-    await act(async () => void fireEvent.press(screen.getByRole('checkbox', { name: 'Pets' })));
+    await pressControl('checkbox', 'Pets');
     expect(listStickerCollections(getLibrary(), tram.id)).toEqual([pets]);
   });
 
-  it('removes the sticker from an unchecked collection', async () => {
+  test('removes the sticker from an unchecked collection', async () => {
     const { services, getLibrary } = await loadApp();
     await renderScreen(services, 'StickerDetail', { stickerId: cat.id });
     await pressButton('Edit collections');
-    await act(async () => void fireEvent.press(screen.getByRole('checkbox', { name: 'Pets' })));
+    await pressControl('checkbox', 'Pets');
     expect(listStickerCollections(getLibrary(), cat.id)).toEqual([]);
   });
 });

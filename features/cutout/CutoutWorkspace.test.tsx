@@ -4,7 +4,8 @@ import { findAlphaBounds } from '@/imaging/alpha';
 import { encodePng } from '@/imaging/images';
 import { drawRectImage, getAlphaAt, importTestPhoto, segmentSquares } from '@/test/cutoutFixtures';
 import { brushStage, brushTouches, holdStage } from '@/test/cutoutGestures';
-import { getButton, openCutoutScreen, pressButton } from '@/test/openCutoutScreen';
+import { openCutoutScreen } from '@/test/openCutoutScreen';
+import { getButton, pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 // The screens around Cutout have their own tests.

@@ -4,6 +4,7 @@ import { createPortableSegmentation } from '@/services/segmentation/portableSegm
 import { encodeSubjectPhoto } from '@/test/cutoutFixtures';
 import { holdStage, pinchStage } from '@/test/cutoutGestures';
 import { openCutoutScreen } from '@/test/openCutoutScreen';
+import { addExif } from '@/test/photoFixtures';
 
 jest.mock('@/features/shelf/CameraShelf', () => ({ CameraShelf: () => null }));
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
@@ -28,11 +29,7 @@ const ORIENTATIONS = [
 function encodeOrientedPhoto(orientation, size, { x, y }) {
   const [left, top] = [x - SUBJECT_SIDE / 2, y - SUBJECT_SIDE / 2];
   const rect = { x: left, y: top, width: SUBJECT_SIDE, height: SUBJECT_SIDE };
-  const jpeg = encodeSubjectPhoto(rect, size);
-  // An APP1 segment with a big-endian TIFF header and one entry: tag 0x0112, Orientation.
-  const exif = `ffe10022 457869660000 4d4d002a00000008 0001 0112000300000001 000${orientation}0000 00000000`;
-  const segment = Buffer.from(exif.replaceAll(' ', ''), 'hex');
-  return Uint8Array.from([...jpeg.slice(0, 2), ...segment, ...jpeg.slice(2)]);
+  return addExif(encodeSubjectPhoto(rect, size), orientation);
 }
 
 async function openOrientedPhoto(orientation, size, center) {

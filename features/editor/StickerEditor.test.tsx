@@ -5,8 +5,8 @@ import { encodePng } from '@/imaging/images';
 import { drawSquareImage } from '@/test/stickerPixels';
 import { createTestServices } from '@/test/createTestServices';
 import { grantPro } from '@/test/entitlement';
-import { openNewStickerEditor, openSavedStickerEditor, pressOption } from '@/test/openEditorScreen';
-import { pressButton } from '@/test/pressButton';
+import { openNewStickerEditor, openSavedStickerEditor } from '@/test/openEditorScreen';
+import { getButton, pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp } from '@/test/renderScreen';
 
 const FAMILY_EMOJI = '👨‍👩‍👧';
@@ -26,8 +26,8 @@ test('Pro tabs and filters are locked for a free user and unlocked with Pro', as
 
 test('undo and redo step through the changes', async () => {
   await openNewStickerEditor();
-  await pressOption('radio', 'Warm');
-  await pressOption('radio', 'Mono');
+  await pressControl('radio', 'Warm');
+  await pressControl('radio', 'Mono');
 
   await pressButton('Undo');
   expect(screen.getByRole('radio', { name: 'Warm' })).toBeChecked();
@@ -49,15 +49,15 @@ test('a reset can be undone', async () => {
 test('choosing an outline color while the width is 0 shows the outline', async () => {
   const { getDraft } = await openNewStickerEditor();
 
-  await pressOption('tab', /^Outline/);
-  await pressOption('radio', 'Blue');
+  await pressControl('tab', /^Outline/);
+  await pressControl('radio', 'Blue');
 
   expect(getDraft().style).toMatchObject({ outlineColor: '#8FB8DE', outlineWidth: 12 });
 });
 
 test('pasted text is cut at 40 characters as the user sees them', async () => {
   const { getDraft } = await openNewStickerEditor();
-  await pressOption('tab', /^Text/);
+  await pressControl('tab', /^Text/);
 
   await typeText(FAMILY_EMOJI.repeat(45));
 
@@ -68,7 +68,7 @@ test('pasted text is cut at 40 characters as the user sees them', async () => {
 test('typing into the middle of full text loses none of it', async () => {
   const text = `${'a'.repeat(39)}z`;
   const { getDraft } = await openNewStickerEditor({ text });
-  await pressOption('tab', /^Text/);
+  await pressControl('tab', /^Text/);
 
   await typeText(`b${text}`);
 
@@ -77,7 +77,7 @@ test('typing into the middle of full text loses none of it', async () => {
 
 test('the keyboard leaves only the sticker and the text field', async () => {
   await openNewStickerEditor();
-  await pressOption('tab', /^Text/);
+  await pressControl('tab', /^Text/);
 
   await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
 
@@ -102,14 +102,14 @@ test('a change ends the comparison that its button started', async () => {
   await pressButton('Compare with the plain cutout');
   expect(screen.getByText('Plain cutout')).toBeVisible();
 
-  await pressOption('radio', 'Warm');
+  await pressControl('radio', 'Warm');
 
   expect(screen.queryByText('Plain cutout')).toBeNull();
 });
 
 test('the style survives the end of the process', async () => {
   const { services } = await openNewStickerEditor();
-  await pressOption('radio', 'Faded');
+  await pressControl('radio', 'Faded');
 
   const { stores } = await loadTestApp({}, createTestServices(services.storage));
 
@@ -128,7 +128,7 @@ describe('with a saved sticker', () => {
 
   test('leaving with changes asks before it discards them', async () => {
     const { sticker, listStickers, waitForRoute } = await openSavedStickerEditor();
-    await pressOption('radio', 'Mono');
+    await pressControl('radio', 'Mono');
 
     await pressButton('Back');
     await pressButton('Discard');
@@ -171,7 +171,7 @@ describe('with a saved sticker', () => {
     expect(await screen.findByText(/Your saved sticker hasn’t changed/)).toBeVisible();
 
     await pressButton('Try again');
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Save sticker' })).toBeEnabled());
+    await waitFor(() => expect(getButton('Save sticker')).toBeEnabled());
     warn.mockRestore();
   });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeBillingState } from '@/dev/FakeBillingService';
 import { grantPro } from '@/test/entitlement';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 // The showcase renders on a timer. It has tests of its own.
@@ -32,7 +32,7 @@ test('cannot be subscribed to while the prices load', async () => {
   jest.spyOn(services.billing, 'getProducts').mockImplementation(createUnsettledPromise);
   await renderScreen(services, 'Paywall');
   expect(screen.getByText('Loading prices…')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+  expect(getButton('Subscribe')).toBeDisabled();
 });
 
 test('unavailable prices can be loaded again', async () => {
@@ -57,14 +57,14 @@ test('a slow purchase shows a spinner and is not started twice', async () => {
   purchasePlan.mockImplementation(createUnsettledPromise);
   await pressButton('Subscribe');
   await pressButton('Subscribe');
-  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeBusy();
+  expect(getButton('Subscribe')).toBeBusy();
   expect(purchasePlan).toHaveBeenCalledTimes(1);
 });
 
 test('a cancelled purchase shows no error', async () => {
   await renderPaywall({ purchaseMode: 'cancelled' });
   await pressButton('Subscribe');
-  expect(screen.getByRole('button', { name: 'Subscribe' })).not.toBeBusy();
+  expect(getButton('Subscribe')).not.toBeBusy();
   expect(screen.queryByText(/didn’t go through/)).toBeNull();
 });
 
@@ -113,6 +113,6 @@ test.each([
   ['Privacy Policy', /collects no data/],
 ])('the %s link opens that document', async (name, expectedText) => {
   await renderPaywall();
-  await act(async () => fireEvent.press(screen.getByRole('link', { name })));
+  await pressControl('link', name);
   expect(screen.getByText(expectedText)).toBeVisible();
 });

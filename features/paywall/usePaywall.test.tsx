@@ -8,7 +8,7 @@ import { ServicesContext } from '@/context/services';
 import { i18n } from '@/i18n';
 import { buildCamera } from '@/test/builders';
 import { grantPro, purchasePro } from '@/test/entitlement';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton } from '@/test/pressButton';
 import { loadTestApp } from '@/test/renderScreen';
 import { Paywall } from './Paywall';
 import { usePaywall, type PaywallReason } from './usePaywall';
@@ -85,7 +85,7 @@ test('a double tap opens one paywall, and only one call resolves to upgraded', a
 
 test('Pro styling offers an upgrade or a save without Pro edits', async () => {
   const { onOutcome } = await openPaywall({ kind: 'proStyle' });
-  expect(screen.getByRole('button', { name: 'Upgrade' })).toBeEnabled();
+  expect(getButton('Upgrade')).toBeEnabled();
   await pressButton('Save without Pro edits');
   expect(onOutcome.mock.calls).toEqual([[{ kind: 'saveWithoutPro' }]]);
 });

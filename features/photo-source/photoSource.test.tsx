@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '@/components/Button';
 import { createEditDraft, createSourceDraft } from '@/services/photos/draftFiles';
 import { buildPhotoFile } from '@/test/photoFixtures';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { loadAppWithSticker } from '@/test/savedSticker';
 import { useLaunchRecovery } from './hooks/useLaunchRecovery';
@@ -75,12 +75,12 @@ describe('the Source Picker', () => {
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 
-  test('a canceled picker leaves no dialog and no draft', async () => {
+  test('a cancelled picker leaves no dialog and no draft', async () => {
     await launchApp();
 
     await choosePhoto(/Choose from library/);
 
-    expect(screen.getByRole('button', { name: 'Add sticker' })).toBeOnTheScreen();
+    expect(getButton('Add sticker')).toBeOnTheScreen();
     expect(getDraft()).toBeNull();
   });
 
@@ -122,7 +122,7 @@ describe('the Source Picker', () => {
 
     await pressButton('Add sticker');
 
-    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+    expect(getButton('Continue')).toBeOnTheScreen();
     expect(getDraft()).toBe(draft);
   });
 });

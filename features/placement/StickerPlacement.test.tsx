@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCamera, buildSticker } from '@/test/builders';
+import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 async function renderPlacement(fields = {}) {
@@ -14,16 +15,13 @@ async function renderPlacement(fields = {}) {
   return { sticker, services, stores, getRouteName, getPlacement };
 }
 
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-
 test('"Done" saves the face, size and angle of the one-finger controls', async () => {
   const { getPlacement } = await renderPlacement();
 
   await pressControl('radio', 'Back');
   fireEvent(screen.getByLabelText('Size'), 'valueChange', 150);
   fireEvent(screen.getByLabelText('Angle'), 'valueChange', -45);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(getPlacement()).toMatchObject({ face: 'back', scale: 1.5, rotationDeg: -45 });
 });
@@ -31,8 +29,8 @@ test('"Done" saves the face, size and angle of the one-finger controls', async (
 test('"Cancel" leaves the placement unchanged', async () => {
   const { sticker, getPlacement, getRouteName } = await renderPlacement();
 
-  await pressControl('button', 'Move up');
-  await pressControl('button', 'Cancel');
+  await pressButton('Move up');
+  await pressButton('Cancel');
 
   expect(getPlacement()).toEqual(sticker.placement);
   expect(getRouteName()).toBe('Shelf');
@@ -41,7 +39,7 @@ test('"Cancel" leaves the placement unchanged', async () => {
 test('a sticker without a placement starts in a free slot', async () => {
   const { getPlacement } = await renderPlacement({ placement: null });
 
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(getPlacement()).toMatchObject({ face: 'front' });
 });
@@ -52,7 +50,7 @@ test('a failed save keeps the screen and the edit', async () => {
   jest.spyOn(services.keyValueStorage, 'multiSet').mockRejectedValueOnce(new Error('EIO'));
 
   await pressControl('radio', 'Top');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Top' })).toBeChecked();

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { applyLanguage } from '@/i18n';
 import { createTestServices } from '@/test/createTestServices';
 import { grantPro, purchasePro } from '@/test/entitlement';
-import { pressButton } from '@/test/pressButton';
+import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 jest.mock('expo-constants', () => ({
@@ -20,7 +20,7 @@ async function renderSettings(services = createTestServices()) {
 
 async function chooseOption(rowName: RegExp, optionName: string) {
   await pressButton(rowName);
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: optionName })));
+  await pressControl('radio', optionName);
 }
 
 beforeEach(() => applyLanguage('en'));
@@ -51,7 +51,7 @@ describe('the subscription', () => {
   test('is managed on the store’s page', async () => {
     const { services } = await renderSettings();
     await grantPro(services);
-    await act(async () => fireEvent.press(screen.getByRole('link', { name: /Manage/ })));
+    await pressControl('link', /Manage/);
     expect(services.billing.store.getState().managementOpenCount).toBe(1);
   });
 

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildCamera, buildSticker } from '@/test/builders';
 import { grantPro } from '@/test/entitlement';
+import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const CAMERAS = ['First', 'Second'].map((name, sortIndex) => buildCamera({ name, sortIndex }));
@@ -9,10 +10,6 @@ const CAMERAS = ['First', 'Second'].map((name, sortIndex) => buildCamera({ name,
 async function renderShelf(records = {}) {
   const app = await loadTestApp(records);
   return { ...app, ...(await renderScreen(app.services, 'Shelf')) };
-}
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function swipePager(translationX) {
@@ -38,7 +35,7 @@ test('the sticker counter is that of the current camera', async () => {
 test('a Pro user sees no limits', async () => {
   const { services } = await renderShelf();
 
-  await act(() => grantPro(services));
+  await grantPro(services);
 
   expect(screen.queryByText(/\/(3|24) /)).toBeNull();
 });

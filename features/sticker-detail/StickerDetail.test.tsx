@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { readImageFile } from '@/test/photoFixtures';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { loadAppWithSticker } from '@/test/savedSticker';
 
@@ -152,7 +152,7 @@ describe('the original photo', () => {
   test('if it is missing, its button is disabled with a note', async () => {
     await renderDetail({ hasOriginal: false });
 
-    expect(screen.getByRole('button', { name: 'View original' })).toBeDisabled();
+    expect(getButton('View original')).toBeDisabled();
     expect(screen.getByText('Original unavailable')).toBeOnTheScreen();
   });
 
@@ -182,7 +182,7 @@ describe('deleting', () => {
     expect(getRouteName()).toBe('Shelf');
   });
 
-  test('a canceled deletion keeps the sticker', async () => {
+  test('a cancelled deletion keeps the sticker', async () => {
     const { getLibrary, sticker } = await renderDetail();
 
     await pressButton('Delete sticker');

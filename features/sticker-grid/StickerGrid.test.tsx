@@ -2,17 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectCollections, selectCollectionStickers } from '@/domain/collections';
 import type { Sticker } from '@/domain/records';
 import { selectCameraStickers, selectStickers } from '@/domain/selectors';
-import { buildCamera, buildStickers } from '@/test/builders';
-import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
+import { buildCamera, buildCollection, buildCollectionItems, buildStickers } from '@/test/builders';
 import { purchasePro } from '@/test/entitlement';
-import {
-  buildTextStickers,
-  getCell,
-  listCellTexts,
-  mockBackButton,
-  selectCells,
-} from '@/test/gridScreen';
-import { pressButton } from '@/test/pressButton';
+import { buildTextStickers, getCell, listCellTexts, selectCells } from '@/test/gridScreen';
+import { mockBackButton } from '@/test/mockBackButton';
+import { pressButton, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 const cameras = ['Home', 'Travel', 'Spare'].map((name, sortIndex) =>
@@ -36,19 +30,19 @@ async function typeQuery(query: string) {
 }
 
 describe('browsing', () => {
-  it('offers to create a sticker when there is none', async () => {
+  test('offers to create a sticker when there is none', async () => {
     await renderGrid([]);
     await pressButton('Create a sticker');
     expect(screen.getByText('Choose from library')).toBeOnTheScreen();
   });
 
-  it('opens a sticker on a tap', async () => {
+  test('opens a sticker on a tap', async () => {
     const { navigationRef } = await renderGrid();
-    await act(async () => void fireEvent.press(getCell('Dog')));
+    await pressElement(getCell('Dog'));
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ stickerId: dog.id });
   });
 
-  it.each([
+  test.each([
     ['Travel, camera', ['Tram']],
     ['Pets, collection', ['Cat']],
   ])('filters by the chip %p', async (chipName, expectedTexts) => {
@@ -57,26 +51,26 @@ describe('browsing', () => {
     expect(listCellTexts()).toEqual(expectedTexts);
   });
 
-  it('explains an empty chip', async () => {
+  test('explains an empty chip', async () => {
     await renderGrid();
     await pressButton('Spare, camera');
     expect(screen.getByText('Nothing on this camera')).toBeOnTheScreen();
   });
 
-  it('returns to All when the chosen collection is deleted', async () => {
+  test('returns to All when the chosen collection is deleted', async () => {
     const { stores } = await renderGrid();
     await pressButton('Pets, collection');
     await act(() => stores.library.deleteCollection(pets.id));
     expect(listCellTexts()).toEqual(['Cat', 'Dog', 'Tram']);
   });
 
-  it('lists the search results', async () => {
+  test('lists the search results', async () => {
     await renderGrid();
     await typeQuery('pets');
     expect(listCellTexts()).toEqual(['Cat']);
   });
 
-  it('widens a search without results to all stickers', async () => {
+  test('widens a search without results to all stickers', async () => {
     await renderGrid();
     await pressButton('Travel, camera');
     await typeQuery('dog');
@@ -85,7 +79,7 @@ describe('browsing', () => {
     expect(listCellTexts()).toEqual(['Dog']);
   });
 
-  it('mounts only the cells near the viewport', async () => {
+  test('mounts only the cells near the viewport', async () => {
     await renderGrid(buildTextStickers(home.id, Array(2000).fill('Cat')));
     expect(listCellTexts().length).toBeGreaterThan(0);
     expect(listCellTexts().length).toBeLessThan(100);
@@ -93,20 +87,20 @@ describe('browsing', () => {
 });
 
 describe('selecting', () => {
-  it('starts with a long press', async () => {
+  test('starts with a long press', async () => {
     await renderGrid();
     fireEvent(getCell('Cat'), 'longPress');
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
-  it('selects a whole day', async () => {
+  test('selects a whole day', async () => {
     await renderGrid();
     await selectCells();
     fireEvent.press(screen.getByRole('checkbox', { name: 'Whole day: May 2, 2020' }));
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 
-  it('renders only the thumbnail of the cell that changed', async () => {
+  test('renders only the thumbnail of the cell that changed', async () => {
     const { services } = await renderGrid();
     await selectCells('Cat');
     const getUri = jest.spyOn(services.documentFiles, 'getUri');
@@ -114,7 +108,7 @@ describe('selecting', () => {
     expect(new Set(getUri.mock.calls.flat())).toEqual(new Set([dog.thumbPath]));
   });
 
-  it('leaves selection, then search, then the screen on Android’s back button', async () => {
+  test('leaves selection, then search, then the screen on Android’s back button', async () => {
     const { pressBack, getRouteName } = await renderGrid();
     await typeQuery('cat');
     await selectCells('Cat');
@@ -128,7 +122,7 @@ describe('selecting', () => {
 });
 
 describe('batch actions', () => {
-  it('deletes after a confirmation', async () => {
+  test('deletes after a confirmation', async () => {
     const { getLibrary } = await renderGrid();
     await selectCells('Cat', 'Tram');
     await pressButton('Delete');
@@ -137,7 +131,7 @@ describe('batch actions', () => {
     expect(listCellTexts()).toEqual(['Dog']);
   });
 
-  it('does not delete a selected sticker that a chip hides', async () => {
+  test('does not delete a selected sticker that a chip hides', async () => {
     const { getLibrary } = await renderGrid();
     await selectCells('Cat', 'Tram');
     await pressButton('Travel, camera');
@@ -146,7 +140,7 @@ describe('batch actions', () => {
     expect(selectStickers(getLibrary())).toEqual([cat, dog]);
   });
 
-  it('reports a failed write and keeps the selection', async () => {
+  test('reports a failed write and keeps the selection', async () => {
     const { services } = await renderGrid();
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     services.storage.failWrites('Write failed.');
@@ -158,7 +152,7 @@ describe('batch actions', () => {
     warn.mockRestore();
   });
 
-  it('adds to an existing collection', async () => {
+  test('adds to an existing collection', async () => {
     const { getLibrary } = await renderGrid();
     await selectCells('Cat', 'Dog');
     await pressButton('Add to collection');
@@ -166,7 +160,7 @@ describe('batch actions', () => {
     expect(selectCollectionStickers(getLibrary(), pets.id)).toEqual([cat, dog]);
   });
 
-  it('adds to a collection that is created on the spot', async () => {
+  test('adds to a newly created collection', async () => {
     const { getLibrary } = await renderGrid();
     await selectCells('Tram');
     await pressButton('Add to collection');
@@ -177,7 +171,7 @@ describe('batch actions', () => {
     expect(selectCollectionStickers(getLibrary(), lisbon?.id ?? '')).toEqual([tram]);
   });
 
-  it('removes from the listed collection', async () => {
+  test('removes from the listed collection', async () => {
     const { getLibrary } = await renderGrid();
     await pressButton('Pets, collection');
     await selectCells('Cat');
@@ -196,26 +190,26 @@ describe('moving', () => {
     return (cameraId: string) => selectCameraStickers(getLibrary(), cameraId).length;
   }
 
-  it('fills a camera up to the free limit', async () => {
+  test('fills a camera up to the free limit', async () => {
     const countStickers = await moveToTravel(22);
     expect(countStickers(travel.id)).toBe(24);
   });
 
-  it('moves nothing and keeps the selection when the paywall is closed', async () => {
+  test('moves nothing and keeps the selection when the paywall is closed', async () => {
     const countStickers = await moveToTravel(23);
     await pressButton('Close');
     expect(countStickers(travel.id)).toBe(23);
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 
-  it('moves to the camera with room that is chosen on the paywall', async () => {
+  test('moves to the camera with room that is chosen on the paywall', async () => {
     const countStickers = await moveToTravel(23);
     await pressButton('Use another camera');
     await pressButton(/^Spare/);
     expect(countStickers(spare.id)).toBe(2);
   });
 
-  it('completes the move after a purchase', async () => {
+  test('completes the move after a purchase', async () => {
     const countStickers = await moveToTravel(23);
     await purchasePro();
     expect(countStickers(travel.id)).toBe(25);

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { encodePng, renderImage } from '@/imaging/images';
-import { buildCamera, buildStickers } from '@/test/builders';
-import { buildCollection, buildCollectionItems } from '@/test/collectionBuilders';
+import { buildCamera, buildCollection, buildCollectionItems, buildStickers } from '@/test/builders';
 import '@/test/mockFlashList';
 import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
@@ -28,7 +27,7 @@ async function openSheet({ hasFiles = true } = {}) {
 
 const RENDER_TIMEOUT = { timeout: 30_000 };
 
-it('shares the page on display under its number', async () => {
+test('shares the page on display under its number', async () => {
   const { sharedFiles } = await openSheet();
   await pressButton('Next page');
   await pressButton('Share page 2');
@@ -36,7 +35,7 @@ it('shares the page on display under its number', async () => {
   expect(sharedFiles[0].fileName).toBe('Pets 2.png');
 });
 
-it('shares nothing after Cancel', async () => {
+test('shares nothing after Cancel', async () => {
   const { sharedFiles, files } = await openSheet();
   let finishFirstRead = (_bytes: Uint8Array) => {};
   const firstRead = new Promise<Uint8Array>((resolve) => (finishFirstRead = resolve));
@@ -48,7 +47,7 @@ it('shares nothing after Cancel', async () => {
   expect(sharedFiles).toHaveLength(0);
 });
 
-it('reports a page without any image and does not share it', async () => {
+test('reports a page without any image and does not share it', async () => {
   const { sharedFiles } = await openSheet({ hasFiles: false });
   await pressButton('Next page');
   await pressButton('Share page 2');

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildCamera, buildStickers } from '@/test/builders';
+import { pressButton, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 async function renderStudio({ stickerCount = 0, ...fields } = {}) {
@@ -10,8 +11,6 @@ async function renderStudio({ stickerCount = 0, ...fields } = {}) {
   return { getRouteName, getCamera: () => getLibrary().cameras.get(camera.id) };
 }
 
-const pressElement = (element) => act(async () => void fireEvent.press(element));
-const pressButton = (name) => pressElement(screen.getAllByRole('button', { name }).at(-1));
 const pressSwatch = (group, name) =>
   pressElement(within(screen.getByLabelText(group)).getByRole('radio', { name }));
 
@@ -42,7 +41,7 @@ test('a custom color is saved when its slider is released', async () => {
   expect(getCamera().bodyColor).toBe('#0000FF');
 });
 
-test('the hue of a custom color survives a visit to black', async () => {
+test('a custom color keeps its hue while its lightness is 0', async () => {
   const { getCamera } = await renderStudio({ bodyColor: '#00FF00' });
   await pressSwatch('Body color', 'Custom color');
 

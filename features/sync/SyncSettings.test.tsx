@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { grantPro, purchasePro } from '@/test/entitlement';
+import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
 async function renderSettings({ isPro = true, ...syncState } = {}) {
@@ -9,10 +10,7 @@ async function renderSettings({ isPro = true, ...syncState } = {}) {
   return { sync: stores.sync, ...(await renderScreen(services, 'Settings')) };
 }
 
-const pressToggle = () =>
-  act(async () => void fireEvent.press(screen.getByRole('switch', { name: 'Sync with iCloud' })));
-const pressButton = (name) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const pressToggle = () => pressControl('switch', 'Sync with iCloud');
 
 test('a Pro user turns sync on', async () => {
   await renderSettings();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entitlementSchema } from './BillingService';
 
-export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 /** Allows for the small backward corrections of network time. */
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 

@@ -15,7 +15,7 @@ export interface PickedPhoto extends Size {
 
 export type PickResult =
   | { status: 'picked'; photo: PickedPhoto }
-  | { status: 'canceled' | 'cameraDenied' | 'cameraUnavailable' };
+  | { status: 'cancelled' | 'cameraDenied' | 'cameraUnavailable' };
 
 /** Upright pixels in the memory of the platform's decoder. */
 export interface DecodedPhoto extends Size {

@@ -94,7 +94,7 @@ describe('picking', () => {
   test('closing the picker is a cancellation', async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await photos.pickPhoto('library')).toEqual({ status: 'canceled' });
+    expect(await photos.pickPhoto('library')).toEqual({ status: 'cancelled' });
   });
 
   test('the camera does not open without permission', async () => {

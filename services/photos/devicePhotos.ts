@@ -25,7 +25,7 @@ function createPickedPhoto(asset: ImagePicker.ImagePickerAsset, origin: PhotoOri
 function createPickResult({ assets }: ImagePicker.ImagePickerResult, origin: PhotoOrigin) {
   const result: PickResult = assets?.[0]
     ? { status: 'picked', photo: createPickedPhoto(assets[0], origin) }
-    : { status: 'canceled' };
+    : { status: 'cancelled' };
   return result;
 }
 

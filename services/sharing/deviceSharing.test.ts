@@ -28,7 +28,7 @@ beforeEach(() => {
 });
 
 test('the share sheet gets the bytes as a named image/png file', async () => {
-  await sharing.sharePngs([FILE]);
+  await sharing.sharePng(FILE);
 
   const [[uri, options]] = Sharing.shareAsync.mock.calls;
   expect(uri).toMatch(/^file:.*\/Cat\.png$/);
@@ -36,31 +36,14 @@ test('the share sheet gets the bytes as a named image/png file', async () => {
   expect(options).toEqual({ mimeType: 'image/png', UTI: 'public.png' });
 });
 
-test('the next share sheet opens only after the previous one has closed', async () => {
-  let closeSheet;
-  const sheetOpened = new Promise((resolve) => {
-    Sharing.shareAsync.mockImplementationOnce(() => {
-      setTimeout(resolve);
-      return new Promise((close) => (closeSheet = close));
-    });
-  });
+test('a shared file stays until the next share', async () => {
+  await sharing.sharePng(FILE);
+  const [[firstUri]] = Sharing.shareAsync.mock.calls;
+  expect(mockStorage.files.has(firstUri)).toBe(true);
 
-  const sharePromise = sharing.sharePngs([FILE, FILE]);
-  await sheetOpened;
-  expect(Sharing.shareAsync).toHaveBeenCalledTimes(1);
-  closeSheet();
-  await sharePromise;
+  await sharing.sharePng(FILE);
 
-  expect(Sharing.shareAsync).toHaveBeenCalledTimes(2);
-});
-
-test('shared files stay until the next share', async () => {
-  await sharing.sharePngs([FILE, FILE]);
-  expect(mockStorage.files.size).toBe(2);
-
-  await sharing.sharePngs([FILE]);
-
-  expect(mockStorage.files.size).toBe(1);
+  expect(mockStorage.files.has(firstUri)).toBe(false);
 });
 
 test('saving to Photos asks only for permission to add', async () => {

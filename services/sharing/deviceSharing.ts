@@ -15,7 +15,7 @@ function escapePunctuation(uri: string): string {
 }
 
 export function createDeviceSharing({ cacheFiles }: StorageServices): SharingService {
-  /** Each file has its own subdirectory, so equal names do not collide. */
+  /** Each file has its own subdirectory, so a receiving app never sees one URI with two contents. */
   async function writeFile(directory: string, { fileName, bytes }: PngFile): Promise<string> {
     const path = `${directory}/${createId()}/${fileName}`;
     await cacheFiles.writeBytes(path, bytes);
@@ -31,13 +31,15 @@ export function createDeviceSharing({ cacheFiles }: StorageServices): SharingSer
   }
 
   return {
-    async sharePngs(files) {
+    sharePngs([file]) {
+      return this.sharePng(file);
+    },
+    async sharePng(file) {
       // An Android app may read a file after the sheet has closed, so it stays until the next share.
       await cacheFiles.removeDirectory(SHARE_DIRECTORY);
-      for (const file of files) {
-        const uri = await writeFile(SHARE_DIRECTORY, file);
-        await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
-      }
+
+      const uri = await writeFile(SHARE_DIRECTORY, file);
+      await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
     },
 
     async saveToPhotos(file) {

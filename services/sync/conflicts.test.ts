@@ -34,7 +34,7 @@ describe('the default camera', () => {
     expect(await cloud.listNames()).toEqual([]);
   });
 
-  test('an unused one gives way to the pulled cameras', async () => {
+  test('an unused one is deleted when other cameras are pulled', async () => {
     const { b, sticker } = await openSyncedPair();
 
     expect(listCameraIds(b)).toEqual([sticker.cameraId]);

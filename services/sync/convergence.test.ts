@@ -29,7 +29,7 @@ const STEP_WEIGHTS = {
   syncManyRenames: 2,
   failCall: 5,
   restartApp: 5,
-  sweepFiles: 2,
+  removeUnreferencedFiles: 2,
   setOffline: 3,
   setQuotaFull: 3,
   eraseCloud: 1,

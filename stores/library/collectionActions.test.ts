@@ -1,7 +1,6 @@
 import { selectCollections, selectCollectionStickers } from '@/domain/collections';
 import { listLiveRecords, selectCameras, selectStickers } from '@/domain/selectors';
-import { buildStickers } from '@/test/builders';
-import { buildCollectionItems } from '@/test/collectionBuilders';
+import { buildCollectionItems, buildStickers } from '@/test/builders';
 import { openTestLibrary } from '@/test/openTestLibrary';
 
 /** Opens a library with three stickers, the first of which is in a collection. */
@@ -25,7 +24,7 @@ async function openLibraryWithCollection() {
   };
 }
 
-it('keeps a collection, its name, cover and stickers after a restart', async () => {
+test('keeps a collection, its name, cover and stickers after a restart', async () => {
   const { store, storage, collection, stickers } = await openLibraryWithCollection();
   await store.renameCollection(collection.id, '  Cats ');
   await store.setCollectionCover(collection.id, stickers[0].id);
@@ -36,32 +35,32 @@ it('keeps a collection, its name, cover and stickers after a restart', async () 
   expect(selectCollectionStickers(library, collection.id)).toEqual([stickers[0]]);
 });
 
-it.each([' ', 'a'.repeat(41)])('rejects the name %p', async (name) => {
+test.each([' ', 'a'.repeat(41)])('rejects the name %p', async (name) => {
   const { store, collection } = await openLibraryWithCollection();
   await expect(store.createCollection(name)).rejects.toThrow(RangeError);
   await expect(store.renameCollection(collection.id, name)).rejects.toThrow(RangeError);
 });
 
-it('adds only the stickers that are not in the collection yet', async () => {
+test('adds only the stickers that are not in the collection yet', async () => {
   const { store, collection, stickerIds, listLiveItems } = await openLibraryWithCollection();
   expect(await store.addToCollection(collection.id, [...stickerIds, ...stickerIds])).toBe(2);
   expect(listLiveItems()).toHaveLength(3);
 });
 
-it('does not add a deleted sticker', async () => {
+test('does not add a deleted sticker', async () => {
   const { store, collection, stickerIds } = await openLibraryWithCollection();
   await store.deleteStickers([stickerIds[1]]);
   expect(await store.addToCollection(collection.id, [stickerIds[1]])).toBe(0);
 });
 
-it('adds no sticker when the write fails', async () => {
+test('adds no sticker when the write fails', async () => {
   const { store, storage, collection, stickerIds, listMembers } = await openLibraryWithCollection();
   storage.failWrites('Write failed.');
   await expect(store.addToCollection(collection.id, stickerIds)).rejects.toThrow('Write failed.');
   expect(listMembers()).toHaveLength(1);
 });
 
-it('removes every item of a sticker that two devices added', async () => {
+test('removes every item of a sticker that two devices added', async () => {
   const { store, collection, stickers, listLiveItems } = await openLibraryWithCollection();
   const collectionItems = buildCollectionItems(collection, [stickers[0]]);
   await store.runTransaction(({ commitChanges }) => commitChanges({ collectionItems }));
@@ -69,14 +68,14 @@ it('removes every item of a sticker that two devices added', async () => {
   expect(listLiveItems()).toEqual([]);
 });
 
-it('leaves a removed sticker in its other collections', async () => {
+test('leaves a removed sticker in its other collections', async () => {
   const { store, collection, stickerIds, listLiveItems } = await openLibraryWithCollection();
   const otherCollection = await store.createCollection('Other', [stickerIds[0]]);
   await store.removeFromCollection(collection.id, stickerIds);
   expect(listLiveItems()).toMatchObject([{ collectionId: otherCollection.id }]);
 });
 
-it('adds a removed sticker again under a new item ID', async () => {
+test('adds a removed sticker again under a new item ID', async () => {
   const { store, collection, stickerIds, listLiveItems } = await openLibraryWithCollection();
   const [firstItem] = listLiveItems();
   await store.removeFromCollection(collection.id, [stickerIds[0]]);
@@ -84,7 +83,7 @@ it('adds a removed sticker again under a new item ID', async () => {
   expect(listLiveItems()[0].id).not.toBe(firstItem.id);
 });
 
-it('deletes a collection and its items, and keeps its stickers', async () => {
+test('deletes a collection and its items, and keeps its stickers', async () => {
   const { store, collection, getLibrary, listLiveItems } = await openLibraryWithCollection();
   await store.deleteCollection(collection.id);
   expect(selectCollections(getLibrary())).toEqual([]);
@@ -92,7 +91,7 @@ it('deletes a collection and its items, and keeps its stickers', async () => {
   expect(selectStickers(getLibrary())).toHaveLength(3);
 });
 
-it('deletes the items of a deleted camera’s stickers', async () => {
+test('deletes the items of a deleted camera’s stickers', async () => {
   const { store, stickers, getLibrary } = await openLibraryWithCollection();
   await store.deleteCamera(stickers[0].cameraId);
   expect([...getLibrary().collectionItems.values()]).toMatchObject([{ deleted: true }]);

@@ -4,7 +4,7 @@ import { openTestLibrary } from '@/test/openTestLibrary';
 
 const ORPHAN_PATH = 'stickers/orphan.png';
 
-async function survivesCleanup(storage, path) {
+async function isKeptByCleanup(storage, path) {
   await storage.documentFiles.writeBytes(path, Uint8Array.of(1));
   const { store } = await openTestLibrary({ storage });
   await store.removeUnreferencedFiles();
@@ -14,7 +14,7 @@ async function survivesCleanup(storage, path) {
 test('an unreferenced file is removed', async () => {
   const { storage } = await openLibraryWithSticker();
 
-  expect(await survivesCleanup(storage, ORPHAN_PATH)).toBe(false);
+  expect(await isKeptByCleanup(storage, ORPHAN_PATH)).toBe(false);
 });
 
 test('referenced files are kept', async () => {
@@ -28,20 +28,20 @@ test('referenced files are kept', async () => {
 test('the files of a draft are kept', async () => {
   const { storage } = await openLibraryWithSticker();
 
-  expect(await survivesCleanup(storage, 'drafts/any/source.jpg')).toBe(true);
+  expect(await isKeptByCleanup(storage, 'drafts/any/source.jpg')).toBe(true);
 });
 
 test('no file is removed when there are no sticker records', async () => {
   const { storage } = await openTestLibrary();
 
-  expect(await survivesCleanup(storage, ORPHAN_PATH)).toBe(true);
+  expect(await isKeptByCleanup(storage, ORPHAN_PATH)).toBe(true);
 });
 
 test('no file is removed when a record is unreadable', async () => {
   const { storage } = await openLibraryWithSticker();
   storage.values.set('v1/stickers/corrupt', 'not JSON');
 
-  expect(await survivesCleanup(storage, ORPHAN_PATH)).toBe(true);
+  expect(await isKeptByCleanup(storage, ORPHAN_PATH)).toBe(true);
 });
 
 test('with sync off, a deleted sticker loses its files at once', async () => {

@@ -9,12 +9,12 @@ async function createStorageWithStickers(count: number) {
   return { keyValueStorage, stickers };
 }
 
-it('reads every record of a table that spans several batches', async () => {
+test('reads every record of a table that spans several batches', async () => {
   const { keyValueStorage, stickers } = await createStorageWithStickers(501);
   expect((await readRecords(keyValueStorage)).records.stickers).toEqual(stickers);
 });
 
-it('never has more than 250 keys pending in multiGet', async () => {
+test('never has more than 250 keys pending in multiGet', async () => {
   const { keyValueStorage } = await createStorageWithStickers(501);
   let [pendingKeyCount, maxPendingKeyCount] = [0, 0];
   await readRecords({

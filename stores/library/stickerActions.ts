@@ -7,8 +7,6 @@ import { findLiveRecord, requireLiveRecord } from '@/domain/selectors';
 import { releaseDeletedFiles } from './fileCleanup';
 import type { ActionResult, LibraryContext } from './libraryDatabase';
 
-export { listPlacements };
-
 function findLiveStickers(library: Library, stickerIds: readonly string[]): Sticker[] {
   return [...new Set(stickerIds)].flatMap((id) => findLiveRecord(library.stickers, id) ?? []);
 }

@@ -10,7 +10,7 @@ import { INITIAL_BACKOFF_MS } from './syncScheduler';
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation();
 });
 
 afterEach(() => {
@@ -109,7 +109,7 @@ describe('failures', () => {
     expect(app.getStatus()).toBe('updateRequired');
   });
 
-  test('a full phone is told apart from a full cloud', async () => {
+  test('a full disk is reported as storageFull', async () => {
     const app = await launchSyncedApp();
     app.services.storage.failWrites('ENOSPC');
 

@@ -167,7 +167,7 @@ export async function openSimulatedDevice(world: SimulatedWorld, clockSkewMs: nu
       device = await openDevice();
       await device.store.removeUnreferencedFiles();
     },
-    sweepFiles: () => device.store.removeUnreferencedFiles(),
+    removeUnreferencedFiles: () => device.store.removeUnreferencedFiles(),
     setOffline: (index: number) => void (isOffline = index % 2 === 1),
     setQuotaFull: (index: number) => void (world.isQuotaFull = index % 3 === 1),
     eraseCloud: () => world.cloud.eraseObjects(),

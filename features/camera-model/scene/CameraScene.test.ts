@@ -1,7 +1,7 @@
-import { Skia } from '@shopify/react-native-skia';
 import { getFaceLocation, LENS } from '@/domain/cameraSurface';
-import { encodePng, renderImage } from '@/imaging/images';
+import { encodePng } from '@/imaging/images';
 import { buildCamera, buildSticker } from '@/test/builders';
+import { drawRectImage } from '@/test/cutoutFixtures';
 import { createMemoryStorage } from '@/test/memoryStorage';
 import { Orbit } from '../utils/Orbit';
 import { CameraScene } from './CameraScene';
@@ -11,12 +11,8 @@ const FRONT = { face: 'front', u: 0.25, v: 0.6, rotationDeg: 0, scale: 1, placed
 const BACK = { ...FRONT, face: 'back' };
 
 function encodeThumbnail(opaqueWidth) {
-  const paint = Skia.Paint();
-  return encodePng(
-    renderImage({ width: 128, height: 64 }, (canvas) =>
-      canvas.drawRect(Skia.XYWHRect(0, 0, opaqueWidth, 64), paint),
-    ),
-  );
+  const rect = { x: 0, y: 0, width: opaqueWidth, height: 64 };
+  return encodePng(drawRectImage(rect, { size: { width: 128, height: 64 } }));
 }
 
 /** Each seed is a placement, and the opaque width of a 128 × 64 thumbnail or null for no file. */

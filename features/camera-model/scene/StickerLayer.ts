@@ -1,7 +1,7 @@
 import { Group, type Raycaster } from 'three';
 import { avoidLens, listDrawnStickers, type PlacedSticker } from '@/domain/placement';
 import type { Placement, Sticker } from '@/domain/records';
-import { yieldToEventLoop } from '@/imaging/segmentation/yieldToEventLoop';
+import { yieldToEventLoop } from '@/imaging/scheduling';
 import type { FileStorage } from '@/services/files/FileStorage';
 import { Decal } from './Decal';
 import { loadDecalImage } from './decalImages';

@@ -6,7 +6,7 @@ export function parseHexColor(hexColor: string): Rgb {
   return [(value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255];
 }
 
-export function formatHexColor(channels: Rgb): string {
+function formatHexColor(channels: Rgb): string {
   const digits = channels.map((channel) =>
     Math.round(channel * 255)
       .toString(16)

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/context/services';
 import type { Draft } from '@/domain/draft';
+import { runAfterDraw } from '@/imaging/scheduling';
 import type { CutoutSession } from '../session/cutoutSession';
 import { openCutoutSession } from '../session/openCutoutSession';
-import { runAfterDraw } from '../utils/runAfterDraw';
 
 type SessionResult =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; session: CutoutSession };

@@ -1,21 +1,14 @@
 import type { Point, Rect } from '@/domain/geometry';
+import { inflateRect, roundOutRect, uniteRects } from '@/imaging/rendering/rects';
 
-/** Returns the integer rectangle that contains `points` and `margin` pixels around each. */
-export function getPointBounds(points: readonly Point[], margin: number): Rect {
-  const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const x = Math.floor(Math.min(...xValues) - margin);
-  const y = Math.floor(Math.min(...yValues) - margin);
-  const width = Math.ceil(Math.max(...xValues) + margin) - x;
-  const height = Math.ceil(Math.max(...yValues) + margin) - y;
-  return { x, y, width, height };
+/** Returns the integer rectangle that contains `rects` and `margin` pixels around each. */
+export function getRectBounds(rects: Rect[], margin = 0): Rect {
+  return roundOutRect(inflateRect(uniteRects(rects), margin));
 }
 
-export function getRectBounds(rects: readonly Rect[], margin = 0): Rect {
-  const corners = rects.flatMap(({ x, y, width, height }) => [
-    { x, y },
-    { x: x + width, y: y + height },
-  ]);
-  return getPointBounds(corners, margin);
+export function getPointBounds(points: readonly Point[], margin: number): Rect {
+  const rects = points.map((point) => ({ ...point, width: 0, height: 0 }));
+  return getRectBounds(rects, margin);
 }
 
 /** Returns null if the rectangles do not overlap. */

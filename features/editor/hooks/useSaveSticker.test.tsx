@@ -5,10 +5,9 @@ import {
   openNewStickerEditor,
   openSavedStickerEditor,
   PLAIN_SIZE,
-  pressOption,
   saveToCurrentCamera,
 } from '@/test/openEditorScreen';
-import { pressButton } from '@/test/pressButton';
+import { getButton, pressButton, pressControl } from '@/test/pressButton';
 
 const cameras = [buildCamera({ name: 'First' }), buildCamera({ name: 'Second', sortIndex: 1 })];
 
@@ -22,7 +21,7 @@ test('a new sticker goes to the chosen camera, which the shelf then shows', asyn
 
   await pressButton('Save sticker');
   expect(screen.getByRole('radio', { name: /^First/ })).toBeChecked();
-  await pressOption('radio', /^Second/);
+  await pressControl('radio', /^Second/);
   await pressButton('Save');
 
   await waitForRoute('Shelf');
@@ -120,7 +119,7 @@ test('a full camera offers the camera that has room', async () => {
 
 test('an edit replaces both files and keeps the date, camera and placement', async () => {
   const { sticker, listStickers, waitForRoute } = await openSavedStickerEditor();
-  await pressOption('radio', 'Mono');
+  await pressControl('radio', 'Mono');
 
   await pressButton('Save sticker');
 
@@ -140,7 +139,7 @@ test('an edit replaces both files and keeps the date, camera and placement', asy
 
 test('an edit of a sticker that was deleted meanwhile is saved as a new sticker', async () => {
   const { stores, sticker, listStickers, waitForRoute } = await openSavedStickerEditor();
-  await pressOption('radio', 'Mono');
+  await pressControl('radio', 'Mono');
   await act(() => stores.library.deleteStickers([sticker.id]));
 
   await saveToCurrentCamera();
@@ -158,7 +157,7 @@ test('a save that waits for another transaction already blocks the screen', asyn
 
   await pressButton('Save sticker');
 
-  expect(screen.getByRole('button', { name: 'Save sticker' })).toBeBusy();
+  expect(getButton('Save sticker')).toBeBusy();
 });
 
 describe('a styled sticker after a lapse', () => {

@@ -13,10 +13,10 @@ import { useAction } from '@/hooks/useAction';
 import { useCameraOptions } from '@/hooks/useCameraOptions';
 import { useCurrentCamera } from '@/hooks/useCurrentCamera';
 import { encodeScene } from '@/imaging/rendering/renderSticker';
+import { waitForPaint } from '@/imaging/scheduling';
 import { loadTextFonts } from '@/services/fonts/loadTextFonts';
 import { CameraChoice } from '../components/CameraChoice';
 import type { EditorSource } from '../utils/editorSource';
-import { waitForPaint } from '../utils/waitForPaint';
 
 interface SaveRequest {
   source: EditorSource;

@@ -1,7 +1,7 @@
 import { useEffect, useReducer } from 'react';
 import type { StickerStyle } from '@/domain/records';
 import type { StylePreviews } from '@/imaging/rendering/stylePreviews';
-import { waitForPaint } from '../utils/waitForPaint';
+import { waitForPaint } from '@/imaging/scheduling';
 
 /** Returns an image URI for each of `styles`, rendering one a frame so that taps stay responsive. */
 export function useStylePreviews(

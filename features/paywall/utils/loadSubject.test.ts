@@ -2,8 +2,9 @@ import { Skia } from '@shopify/react-native-skia';
 import type { Draft } from '@/domain/draft';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { findAlphaBounds } from '@/imaging/alpha';
-import { encodePng, getImageSize, renderImage } from '@/imaging/images';
+import { encodePng, getImageSize } from '@/imaging/images';
 import { BASE_TIME, buildLibrary, buildSourcePhoto, buildSticker } from '@/test/builders';
+import { drawRectImage } from '@/test/cutoutFixtures';
 import { createMemoryStorage } from '@/test/memoryStorage';
 import { findSubjectPaths, loadSubject } from './loadSubject';
 
@@ -12,11 +13,7 @@ const newerSticker = buildSticker({ cameraId: 'camera', createdAt: BASE_TIME + 1
 const library = buildLibrary({ stickers: [olderSticker, newerSticker] });
 
 function encodeRect(side, rect, color) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  return encodePng(
-    renderImage({ width: side, height: side }, (canvas) => canvas.drawRect(rect, paint)),
-  );
+  return encodePng(drawRectImage(rect, { size: { width: side, height: side }, color }));
 }
 
 test('the draft’s cutout is preferred to a saved sticker', () => {
@@ -27,7 +24,7 @@ test('the draft’s cutout is preferred to a saved sticker', () => {
   });
 });
 
-test('a draft without a cutout gives way to the newest sticker', () => {
+test('the newest sticker is preferred to a draft without a cutout', () => {
   const draft = { workingPath: 'drafts/photo.jpg', maskPath: null } as Draft;
   expect(findSubjectPaths(draft, library)?.photoPath).toBe(newerSticker.pngPath);
 });

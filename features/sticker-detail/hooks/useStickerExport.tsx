@@ -51,11 +51,11 @@ export function useStickerExport(sticker: Sticker) {
     const exportedFile = limits ? { ...file, bytes: exportPng(file.bytes, limits) } : file;
     if (request.destination === 'photos') await saveToPhotos(exportedFile);
     // The share sheet has the system's "Save to Files" action.
-    else await sharing.sharePngs([exportedFile]);
+    else await sharing.sharePng(exportedFile);
   }
 
   return {
-    shareSticker: () => runWithFile((file) => sharing.sharePngs([file])),
+    shareSticker: () => runWithFile((file) => sharing.sharePng(file)),
     copySticker: () => runWithFile(copyFile),
     exportSticker: () => runWithFile(exportFile),
   };

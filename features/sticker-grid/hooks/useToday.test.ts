@@ -5,13 +5,13 @@ import { useToday } from './useToday';
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 59) }));
 afterEach(() => jest.useRealTimers());
 
-it('advances at midnight', () => {
+test('advances at midnight', () => {
   const { result } = renderHook(useToday);
   act(() => jest.advanceTimersByTime(60_000));
   expect(result.current).toBe(new Date(2027, 0, 9).getTime());
 });
 
-it('advances when the app returns from the background on a later day', () => {
+test('advances when the app returns from the background on a later day', () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { result } = renderHook(useToday);
   jest.setSystemTime(new Date(2027, 0, 12, 8));

@@ -9,7 +9,7 @@ const DATES = [
   new Date(2026, 11, 31),
 ];
 
-it.each([
+test.each([
   ['en', ['Today', 'Yesterday', 'Friday, January 8', 'December 31, 2026']],
   ['es', ['Hoy', 'Ayer', 'Viernes, 8 de enero', '31 de diciembre de 2026']],
   ['tr', ['Bugün', 'Dün', '8 Ocak Cuma', '31 Aralık 2026']],

@@ -3,7 +3,7 @@ import { createGridRows, groupByDay } from './gridRows';
 
 const cameraId = buildCamera().id;
 
-it('starts a new day at local midnight', () => {
+test('starts a new day at local midnight', () => {
   const midnight = new Date(2027, 0, 8).getTime();
   const stickers = [midnight + 1, midnight, midnight - 1].map((createdAt) =>
     buildSticker({ cameraId, createdAt }),
@@ -14,7 +14,7 @@ it('starts a new day at local midnight', () => {
   ]);
 });
 
-it('fills rows under each header without mixing days', () => {
+test('fills rows under each header without mixing days', () => {
   const stickers = [
     ...buildStickers(4, { cameraId, createdAt: new Date(2027, 0, 8, 9).getTime() }),
     ...buildStickers(1, { cameraId, createdAt: new Date(2027, 0, 2, 9).getTime() }),

@@ -30,7 +30,7 @@ export function usePageSharing() {
     if (missingCount > 0)
       showToast(t('collections.sheet.missing', { count: missingCount }), 'error');
     if (missingCount === page.tiles.length) return;
-    await sharing.sharePngs([{ fileName: createFileName(title), bytes: pngBytes }]);
+    await sharing.sharePng({ fileName: createFileName(title), bytes: pngBytes });
   });
 
   return { sharePage, isSharing, drawnCount, cancelSharing: () => controllerRef.current?.abort() };

@@ -1,9 +1,9 @@
 import { crc32 } from 'node:zlib';
 import { Skia } from '@shopify/react-native-skia';
-import { PNG } from 'pngjs';
 import { encodePng, renderImage } from '@/imaging/images';
 import { buildCamera, buildStickers } from '@/test/builders';
 import { createMemoryStorage } from '@/test/memoryStorage';
+import { decodePng, getPixel } from '@/test/pngPixels';
 import { renderSheetPage } from './renderSheetPage';
 
 const stickers = buildStickers(2, { cameraId: buildCamera().id });
@@ -27,24 +27,19 @@ async function renderPage({
     { width: 100, height: 40, tiles },
     { signal, onProgress },
   );
-  return page && { ...page, bytes: Buffer.from(page.pngBytes) };
+  return page && { ...page, bytes: Buffer.from(page.pngBytes), png: decodePng(page.pngBytes) };
 }
 
-function getPixel(bytes: Buffer, x: number, y: number) {
-  const { data, width } = PNG.sync.read(bytes);
-  return [...data.subarray(4 * (y * width + x), 4 * (y * width + x + 1))];
-}
-
-it('draws each sticker in its rectangle on a transparent page', async () => {
-  const { bytes } = (await renderPage())!;
-  expect([25, 50, 75].map((x) => getPixel(bytes, x, 20))).toEqual([
+test('draws each sticker in its rectangle on a transparent page', async () => {
+  const { png } = (await renderPage())!;
+  expect([25, 50, 75].map((x) => getPixel(png, x, 20))).toEqual([
     [255, 0, 0, 255],
     [0, 0, 0, 0],
     [255, 0, 0, 255],
   ]);
 });
 
-it('declares 300 dpi in one valid pHYs chunk', async () => {
+test('declares 300 dpi in one valid pHYs chunk', async () => {
   const { bytes } = (await renderPage())!;
   const typeOffset = bytes.indexOf('pHYs');
   const dpis = [4, 8].map((offset) => Math.round(bytes.readUInt32BE(typeOffset + offset) * 0.0254));
@@ -55,19 +50,19 @@ it('declares 300 dpi in one valid pHYs chunk', async () => {
   );
 });
 
-it('skips and counts a sticker whose file cannot be decoded', async () => {
-  const { bytes, missingCount } = (await renderPage({ firstBytes: Uint8Array.of(1, 2) }))!;
+test('skips and counts a sticker whose file cannot be decoded', async () => {
+  const { png, missingCount } = (await renderPage({ firstBytes: Uint8Array.of(1, 2) }))!;
   expect(missingCount).toBe(1);
-  expect([25, 75].map((x) => getPixel(bytes, x, 20)[3])).toEqual([0, 255]);
+  expect([25, 75].map((x) => getPixel(png, x, 20)[3])).toEqual([0, 255]);
 });
 
-it('reports progress after each sticker', async () => {
+test('reports progress after each sticker', async () => {
   const onProgress = jest.fn();
   await renderPage({ onProgress });
   expect(onProgress.mock.calls).toEqual([[1], [2]]);
 });
 
-it('stops at the next sticker when aborted', async () => {
+test('stops at the next sticker when aborted', async () => {
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
   expect(await renderPage({ signal: controller.signal, onProgress })).toBeNull();

@@ -1,6 +1,6 @@
 import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
 import { createSurface, decodeImage, encodePng } from '@/imaging/images';
-import { yieldToEventLoop } from '@/imaging/segmentation/yieldToEventLoop';
+import { yieldToEventLoop } from '@/imaging/scheduling';
 import type { FileStorage } from '@/services/files/FileStorage';
 import { insertPrintResolution } from './pngResolution';
 import type { SheetPage } from './sheetLayout';

@@ -14,14 +14,14 @@ function isOverlapping(a: Rect, b: Rect) {
   return Math.abs(a.x - b.x) < a.width && Math.abs(a.y - b.y) < a.height;
 }
 
-it.each([
+test.each([
   ['a4', 2480, 3508],
   ['letter', 2550, 3300],
 ] as const)('sizes %s paper at 300 dpi', (paper, width, height) => {
   expect(layOutPage([], { paper, stickerSize: 'medium' }, 0)).toMatchObject({ width, height });
 });
 
-it('keeps the aspect ratio and prints the longer side at the chosen size', () => {
+test('keeps the aspect ratio and prints the longer side at the chosen size', () => {
   const sticker = buildSticker({ cameraId, width: 100, height: 400 });
   const [{ rect }] = layOutPage([sticker], { paper: 'a4', stickerSize: 'large' }, 0).tiles;
   expect((rect.height / 300) * 25.4).toBeCloseTo(60, 0);
@@ -35,11 +35,11 @@ describe.each(formats)('$stickerSize stickers on $paper', (format) => {
   const { width, height, tiles } = pages[0];
   const rects = tiles.map((tile) => tile.rect);
 
-  it('places each sticker once, in order', () => {
+  test('places each sticker once, in order', () => {
     expect(pages.flatMap((page) => page.tiles.map((tile) => tile.sticker))).toEqual(stickers);
   });
 
-  it('keeps a margin of 10 mm', () => {
+  test('keeps a margin of 10 mm', () => {
     const margins = rects.flatMap(({ x, y, ...size }) => [
       x,
       y,
@@ -49,7 +49,7 @@ describe.each(formats)('$stickerSize stickers on $paper', (format) => {
     expect(Math.min(...margins)).toBeGreaterThanOrEqual(TEN_MILLIMETERS);
   });
 
-  it('overlaps no stickers', () => {
+  test('overlaps no stickers', () => {
     expect(rects.filter((a) => rects.some((b) => a !== b && isOverlapping(a, b)))).toEqual([]);
   });
 });
