@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -11,16 +12,32 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   isSelected?: boolean;
   /** `muted` is for a chip on a surface. */
   variant?: 'surface' | 'muted';
+  /** Limits text scaling in a panel that cannot grow. */
+  isInBar?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, variant = 'surface', ...props }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  variant = 'surface',
+  isInBar,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
+  const lineCount = useHasLargeText() ? 2 : 1;
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable aria-label={label} aria-selected={isSelected} style={styles.target} {...props}>
       <View style={[styles.chip, styles[variant], isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={lineCount}
+          isInBar={isInBar}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SWATCH_COLORS, type SwatchName } from '@/constants';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, SWATCH_COLORS, type SwatchName } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
 import { Touchable } from './Touchable';
 
@@ -70,8 +70,8 @@ export function SwatchPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scroller: { flexGrow: 0 },
-  row: { flexGrow: 1, justifyContent: 'space-between' },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.md },
+  row: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACING.md },
   ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: 'rgba(128, 128, 128, 0.3)',
+    borderColor: 'rgba(128, 128, 128, 0.45)',
     borderRadius: RADIUS.pill,
   },
 }));

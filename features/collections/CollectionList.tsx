@@ -11,11 +11,13 @@ import { useLibrary } from '@/context/stores';
 import { selectCollections } from '@/domain/collections';
 import { DottedScreen } from '@/features/sticker-grid/components/DottedScreen';
 import { useAction } from '@/hooks/useAction';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { CollectionCard } from './components/CollectionCard';
 import { useCreateCollection } from './hooks/useCreateCollection';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_TABLET_COLUMN_WIDTH = 190;
+const MIN_LARGE_TEXT_COLUMN_WIDTH = 260;
 
 export function CollectionList() {
   const { t } = useTranslation();
@@ -24,6 +26,9 @@ export function CollectionList() {
   const createCollection = useCreateCollection();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
   const { width } = useSafeAreaFrame();
+  const columnCount = useHasLargeText()
+    ? Math.max(1, Math.floor(width / MIN_LARGE_TEXT_COLUMN_WIDTH))
+    : Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TABLET_COLUMN_WIDTH));
 
   const [startCollection] = useAction(async () => {
     const collection = await createCollection([]);
@@ -53,7 +58,7 @@ export function CollectionList() {
       ) : (
         <FlashList
           data={collections}
-          numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TABLET_COLUMN_WIDTH))}
+          numColumns={columnCount}
           renderItem={({ item }) => <CollectionCard collection={item} />}
           keyExtractor={(collection) => collection.id}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -9,10 +9,11 @@ import { IconButton } from '@/components/IconButton';
 import { ProWordmark } from '@/components/ProWordmark';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/constants';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants';
 import { useServices } from '@/context/services';
 import { useIsPro } from '@/context/stores';
 import { useTheme } from '@/context/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { BenefitList } from './components/BenefitList';
 import { CheckoutForm } from './components/CheckoutForm';
 import { ExcessList } from './components/ExcessList';
@@ -22,20 +23,24 @@ import { usePaywallRequest } from './usePaywall';
 import { describeReason } from './utils/describeReason';
 
 const COMPACT_HEIGHT = 700;
+const CLOSE_BUTTON_INSET = SPACING.md + MIN_TOUCH_SIZE;
 
 export function Paywall() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { reason, closePaywall } = usePaywallRequest();
   const isPro = useIsPro();
   const [wasProOnOpen] = useState(isPro);
   const isUpgraded = isPro && !wasProOnOpen;
   const isCompact = height < COMPACT_HEIGHT;
-  // With large text, a pinned panel would leave no room for the content.
-  const isPanelPinned = fontScale <= MAX_FONT_SCALE.bar;
+  // With large text, a pinned checkout form would leave no room for the content.
+  const isPanelPinned = isPro || !hasLargeText;
+  // The compact checkout layout has the showcase beside the close button.
+  const showcaseInset = isCompact && !isPro ? CLOSE_BUTTON_INSET : 0;
 
   useEffect(() => {
     if (!isUpgraded) return;
@@ -77,7 +82,7 @@ export function Paywall() {
       <ScrollView contentContainerStyle={styles.scrollContent}>
         {!isCompact && <ProWordmark style={styles.wordmark} />}
         <View style={[styles.content, isCompact && styles.compactContent]}>
-          <StyleShowcase />
+          <StyleShowcase width={Math.min(width - 2 * showcaseInset, MAX_CONTENT_WIDTH)} />
           <View style={styles.headline}>
             <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
               {title}
@@ -87,7 +92,7 @@ export function Paywall() {
             </Text>
           </View>
           {!isPro && reason.kind === 'overLimit' && <ExcessList violation={reason} />}
-          <BenefitList isCompact={isCompact && isPanelPinned} />
+          <BenefitList isCompact={isCompact && !hasLargeText} />
         </View>
         {!isPanelPinned && panel}
       </ScrollView>

@@ -15,6 +15,7 @@ export function ControlPanel({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '54%' },
-  content: { gap: SPACING.sm },
+  panel: { maxHeight: '54%', paddingHorizontal: 0 },
+  // The padding is inside the scroll view, so that horizontal lists can reach the panel's edges.
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -7,7 +7,11 @@ import { Touchable } from '@/components/Touchable';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants';
 import type { Collection, Sticker } from '@/domain/records';
 import { useStickerSheet } from '@/features/sticker-sheet/useStickerSheet';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { CollectionCover } from './CollectionCover';
+
+/** A longer name gets the smaller type. */
+const MAX_TITLE_LENGTH = 12;
 
 interface CollectionSummaryProps {
   collection: Collection;
@@ -25,9 +29,10 @@ export function CollectionSummary({
 }: CollectionSummaryProps) {
   const { t } = useTranslation();
   const openStickerSheet = useStickerSheet();
+  const isStacked = useHasLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <Touchable
           aria-label={t('collections.cover.choose')}
           disabled={isSelecting}
@@ -35,8 +40,11 @@ export function CollectionSummary({
         >
           <CollectionCover collection={collection} style={styles.cover} />
         </Touchable>
-        <View style={styles.texts}>
-          <Text role="heading" variant="title">
+        <View style={!isStacked && styles.texts}>
+          <Text
+            role="heading"
+            variant={collection.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          >
             {collection.name}
           </Text>
           <Text color="textSecondary">{t('common.stickerCount', { count: stickers.length })}</Text>
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  column: { gap: SPACING.sm },
   cover: { width: 88 },
   texts: { flex: 1 },
 });

@@ -50,6 +50,7 @@ export function SelectOptions({
           <Chip
             label={t('cutout.selectMainSubject')}
             icon="zap"
+            isInBar
             variant="muted"
             disabled={isFinding}
             onPress={onSelectMainSubject}

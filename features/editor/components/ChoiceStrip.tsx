@@ -77,7 +77,7 @@ export function ChoiceStrip<Id extends string>({
               <Image source={previewUris[index]} cachePolicy="none" style={styles.preview} />
               {isLocked && <LockBadge />}
             </View>
-            <Text variant="caption" color={isSelected ? 'primary' : 'textSecondary'}>
+            <Text variant="caption" color={isSelected ? 'primary' : 'textSecondary'} isInBar>
               {getLabel(id)}
             </Text>
           </Touchable>

@@ -61,7 +61,7 @@ export function PreviewStage({
       {!isKeyboardVisible && (
         <View style={styles.actions}>
           <View style={styles.refine}>
-            <Chip icon="scissors" label={t('editor.refine')} onPress={onRefine} />
+            <Chip icon="scissors" isInBar label={t('editor.refine')} onPress={onRefine} />
           </View>
           <IconButton
             icon="eye"

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants';
+import { RADIUS, SPACING } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { PLANS, type Plan, type Product } from '@/services/billing/BillingService';
 import { getAnnualSavingPercent } from '../utils/getAnnualSavingPercent';
 
@@ -21,7 +22,7 @@ interface PlanPickerProps {
 export function PlanPicker({ products, selectedPlan, onSelect }: PlanPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.bar;
+  const isStacked = useHasLargeText();
   const groupStyle = [styles.group, isStacked && styles.stackedGroup];
 
   if (!products) {

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { MAX_CONTENT_WIDTH, RADIUS, SWATCH_COLORS } from '@/constants';
+import { RADIUS, SWATCH_COLORS } from '@/constants';
 import {
   CONFETTI,
   SHOWCASE_ASPECT_RATIO,
@@ -52,11 +52,10 @@ function ShowcaseSticker({ uri, slot, height, zIndex }: ShowcaseStickerProps) {
   );
 }
 
-/** The user's own sticker, fanned out in three Pro styles. It takes the spare height. */
-export function StyleShowcase() {
+/** The user's own sticker, fanned out in three Pro styles. It grows until it fills `width`. */
+export function StyleShowcase({ width }: { width: number }) {
   const { t } = useTranslation();
   const uris = useShowcaseUris();
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const [height, setHeight] = useState(MIN_HEIGHT);
 
   return (
@@ -65,7 +64,7 @@ export function StyleShowcase() {
       role="img"
       aria-label={t('paywall.showcase')}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.stage, { maxHeight: width / SHOWCASE_ASPECT_RATIO }]}
+      style={[styles.stage, { maxHeight: Math.max(MIN_HEIGHT, width / SHOWCASE_ASPECT_RATIO) }]}
     >
       <View
         style={[styles.glow, { boxShadow: `0 0 ${height / 2}px ${height / 4}px ${GLOW_COLOR}` }]}

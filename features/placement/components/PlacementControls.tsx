@@ -38,6 +38,7 @@ export function PlacementControls({ placement, onChange }: PlacementControlsProp
         role="radiogroup"
         aria-label={t('placement.face')}
         showsHorizontalScrollIndicator={false}
+        style={styles.faceScroller}
         contentContainerStyle={styles.faces}
       >
         {CAMERA_FACES.map((face) => (
@@ -47,6 +48,7 @@ export function PlacementControls({ placement, onChange }: PlacementControlsProp
             aria-checked={face === placement.face}
             label={t(`cameraModel.face.${face}`)}
             variant="muted"
+            isInBar
             isSelected={face === placement.face}
             onPress={() => onChange(moveToFace(placement, face))}
           />
@@ -89,7 +91,13 @@ export function PlacementControls({ placement, onChange }: PlacementControlsProp
 }
 
 const styles = StyleSheet.create({
-  faces: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs },
+  faceScroller: { marginHorizontal: -SPACING.md },
+  faces: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
   nudges: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   nudgeLabel: { flex: 1 },
 });

@@ -53,5 +53,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   tool: { minWidth: 72 },
-  mainAction: { flex: 1, minHeight: 56, boxShadow: SHADOWS.raised },
+  mainAction: {
+    flex: 1,
+    gap: SPACING.xs,
+    minHeight: 56,
+    paddingHorizontal: SPACING.sm,
+    boxShadow: SHADOWS.raised,
+  },
 });

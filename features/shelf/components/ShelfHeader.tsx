@@ -91,9 +91,11 @@ const useStyles = createThemedStyles((colors) => ({
   cameraButton: { flexShrink: 1, gap: SPACING.xs, paddingHorizontal: 10, boxShadow: SHADOWS.card },
   counter: {
     paddingHorizontal: 12,
-    paddingVertical: 6,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
-  highlightedCounter: { backgroundColor: colors.pro },
+  highlightedCounter: { borderColor: colors.pro, backgroundColor: colors.pro },
 }));
