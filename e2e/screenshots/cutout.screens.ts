@@ -5,7 +5,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getPhotoPoint, holdSubject, liftSample } from '../support/cutout';
 import { choosePhotoFile, importSamplePhoto } from '../support/photos';
 import { createDiscPhoto } from '../support/stagePixels';
-import { createTouchscreen, dragFingers, holdFinger } from '../support/touch';
+import { createTouchscreen, dragFingers, getPoint, holdFinger } from '../support/touch';
 
 const FRAME_DURATION_MS = 17;
 const LIFT_DURATION_MS = 2200;
@@ -112,7 +112,9 @@ test('cutout with everything erased', async ({ page }) => {
   await page.getByRole('switch').click();
   await dragFingers(page, [point], [point]);
   await getButton(page, 'Erase').click();
-  await page.getByRole('slider').click({ position: { x: 130, y: 22 } });
+  // The eraser must be wider than the stroke that it removes.
+  const { x, y } = await getPoint(page.getByRole('slider'), 0.8);
+  await page.mouse.click(x, y);
   await dragFingers(page, [point], [point]);
   await expect(getText(page, /^Everything is erased/)).toBeVisible();
   await captureScreen(page, 'cutout-erased');
