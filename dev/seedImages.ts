@@ -4,6 +4,8 @@ import type { RenderedSticker } from '@/domain/renderedSticker';
 import { encodePng, renderImage } from '@/imaging/images';
 import { renderSticker } from '@/imaging/rendering/renderSticker';
 import { createPortableSegmenter } from '@/imaging/segmentation';
+import type { FontService } from '@/services/fonts/FontService';
+import { loadTextFonts } from '@/services/fonts/loadTextFonts';
 import {
   loadSamplePhoto,
   SAMPLE_PHOTOS,
@@ -50,6 +52,7 @@ async function segmentSample(name: SampleName): Promise<{ photo: SkImage; mask: 
 export async function getSeedImages(
   subject: SeedSubject,
   style: StickerStyle,
+  fontService: FontService,
 ): Promise<SeedImages> {
   const key = JSON.stringify([subject, style]);
   const cachedImages = imagesByKey.get(key);
@@ -58,7 +61,7 @@ export async function getSeedImages(
     ? drawDisc(subject)
     : await segmentSample(subject as SampleName);
   const images = {
-    ...renderSticker(photo, mask, style),
+    ...renderSticker(photo, mask, style, await loadTextFonts(fontService, style)),
     photoBytes: photo.encodeToBytes(ImageFormat.JPEG, 92),
     maskBytes: encodePng(mask),
   };

@@ -7,7 +7,6 @@ import type { Camera, Placement, SourcePhoto, Sticker, StickerStyle } from '@/do
 import { selectCameras } from '@/domain/selectors';
 import { DEFAULT_STYLE, normalizeStyle } from '@/domain/style';
 import type { AppServices } from '@/services/AppServices';
-import type { FileStorage } from '@/services/files/FileStorage';
 import { getStores } from '@/stores/appStores';
 import { SAMPLE_NAMES } from './samples/samplePhotos';
 import { getSeedImages, type SeedSubject } from './seedImages';
@@ -31,12 +30,12 @@ export interface SeededCamera {
 }
 
 async function writeSticker(
-  files: FileStorage,
+  { documentFiles: files, fonts }: AppServices,
   seed: StickerSeed,
   defaults: { subject: SeedSubject; cameraId: string; placement: Placement; now: number },
 ): Promise<{ sticker: Sticker; sourcePhoto: SourcePhoto }> {
   const style = { ...DEFAULT_STYLE, ...seed.style };
-  const images = await getSeedImages(seed.subject ?? defaults.subject, style);
+  const images = await getSeedImages(seed.subject ?? defaults.subject, style, fonts);
   const [id, photoId] = [createId(), createId()];
   const paths = createStickerPaths(id);
   const localPath = getPhotoPath(photoId, 'jpg');
@@ -77,7 +76,7 @@ export function seedLibrary(services: AppServices, seeds: CameraSeed[]): Promise
       const placements = createPlacements(existingPlacements, stickerSeeds.length, now);
       const stickers: Sticker[] = [];
       for (const [index, seed] of stickerSeeds.entries()) {
-        const { sticker, sourcePhoto } = await writeSticker(services.documentFiles, seed, {
+        const { sticker, sourcePhoto } = await writeSticker(services, seed, {
           subject: SAMPLE_NAMES[sourcePhotos.length % SAMPLE_NAMES.length],
           cameraId: camera.id,
           placement: placements[index],

@@ -1,4 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
 import { OverlayLayer } from '@/components/OverlayLayer';
 import { getDraftDirectory, type Draft } from '@/domain/draft';
@@ -13,8 +12,8 @@ import { pressButton } from './pressButton';
 import { loadTestApp, renderScreen } from './renderScreen';
 import { loadAppWithSticker } from './savedSticker';
 
-const POLL_INTERVAL_MS = 20;
-const MAX_POLL_COUNT = 1000;
+const POLL_INTERVAL_MS = 100;
+const MAX_POLL_COUNT = 50;
 
 /** The size of the plain sticker of `openNewStickerEditor`. */
 export const PLAIN_SIZE = { width: 132, height: 82 };
@@ -32,12 +31,12 @@ async function openEditor(services: TestServices, draft: Draft) {
     navigationRef,
     getDraft: () => stores.draft.getState().draft,
     listStickers: () => [...stores.library.getState().library.stickers.values()],
-    /** Polls inside `act`, because effects and closing overlays outlast the change of route. */
+    /** Advances the fake timers, because closing overlays outlast the change of route. */
     async waitForRoute(name: string) {
       const isSettled = () =>
         getRouteName() === name && screen.UNSAFE_queryAllByType(OverlayLayer).length === 0;
       for (let count = 0; count < MAX_POLL_COUNT && !isSettled(); count++) {
-        await act(() => delay(POLL_INTERVAL_MS));
+        await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
       }
       expect(getRouteName()).toBe(name);
     },

@@ -26,7 +26,7 @@ export const DISC_CENTER = { x: 120, y: 75 };
 export const DISC = createDisc(DISC_CENTER, 40);
 
 /** Returns `getValue` at the center of each pixel of `viewport`, row by row. */
-export function sampleViewport<Value>(
+function sampleViewport<Value>(
   { rect, width, height }: Viewport,
   getValue: (x: number, y: number) => Value,
 ): Value[] {

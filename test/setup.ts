@@ -14,3 +14,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // Screens load their modules on first use, which can exceed the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;

@@ -2,8 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listStickerCollections, selectCollections } from '@/domain/collections';
 import { buildCamera, buildCollection, buildCollectionItems } from '@/test/builders';
 import { buildTextStickers, getCell, listCellTexts } from '@/test/gridScreen';
+import '@/test/mockShelf';
 import { getButton, pressButton, pressControl, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 const camera = buildCamera();
 const stickers = buildTextStickers(camera.id, ['Cat', 'Dog', 'Tram']);

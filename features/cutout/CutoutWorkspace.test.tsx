@@ -4,12 +4,11 @@ import { findAlphaBounds } from '@/imaging/alpha';
 import { encodePng } from '@/imaging/images';
 import { drawRectImage, getAlphaAt, importTestPhoto, segmentSquares } from '@/test/cutoutFixtures';
 import { brushStage, brushTouches, holdStage } from '@/test/cutoutGestures';
+import '@/test/mockShelf';
 import { openCutoutScreen } from '@/test/openCutoutScreen';
 import { getButton, pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
-// The screens around Cutout have their own tests.
-jest.mock('@/features/shelf/CameraShelf', () => ({ CameraShelf: () => null }));
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
 
 // The 200 × 100 px photo is shown at twice its size, 100 pt below the top of the stage.

@@ -3,10 +3,10 @@ import { findAlphaBounds } from '@/imaging/alpha';
 import { createPortableSegmentation } from '@/services/segmentation/portableSegmentation';
 import { encodeSubjectPhoto } from '@/test/cutoutFixtures';
 import { holdStage, pinchStage } from '@/test/cutoutGestures';
+import '@/test/mockShelf';
 import { openCutoutScreen } from '@/test/openCutoutScreen';
 import { addExif } from '@/test/photoFixtures';
 
-jest.mock('@/features/shelf/CameraShelf', () => ({ CameraShelf: () => null }));
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
 
 const LANDSCAPE = { width: 200, height: 100 };

@@ -2,12 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { DEFAULT_STYLE } from '@/domain/style';
 import { encodePng } from '@/imaging/images';
+import '@/test/mockShelf';
 import { drawSquareImage } from '@/test/stickerPixels';
 import { createTestServices } from '@/test/createTestServices';
 import { grantPro } from '@/test/entitlement';
 import { openNewStickerEditor, openSavedStickerEditor } from '@/test/openEditorScreen';
 import { getButton, pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 const FAMILY_EMOJI = '👨‍👩‍👧';
 

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeBillingState } from '@/dev/FakeBillingService';
 import { grantPro } from '@/test/entitlement';
+import '@/test/mockShelf';
 import { getButton, pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 // The showcase renders on a timer. It has tests of its own.
 jest.mock('./hooks/useShowcaseUris', () => ({ useShowcaseUris: () => [] }));

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCamera, buildSticker } from '@/test/builders';
+import '@/test/mockShelf';
 import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 async function renderPlacement(fields = {}) {
   const camera = buildCamera();

@@ -2,8 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { applyLanguage } from '@/i18n';
 import { createTestServices } from '@/test/createTestServices';
 import { grantPro, purchasePro } from '@/test/entitlement';
+import '@/test/mockShelf';
 import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 jest.mock('expo-constants', () => ({
   __esModule: true,

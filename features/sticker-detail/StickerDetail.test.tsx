@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_STYLE } from '@/domain/style';
+import '@/test/mockShelf';
 import { readImageFile } from '@/test/photoFixtures';
 import { getButton, pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { loadAppWithSticker } from '@/test/savedSticker';
 
-jest.mock('@/features/shelf/CameraShelf', () => ({ CameraShelf: () => null }));
 jest.mock('@/features/cutout/CutoutWorkspace', () => ({ CutoutWorkspace: () => null }));
 jest.mock('@/features/editor/StickerEditor', () => ({ StickerEditor: () => null }));
 jest.mock('@/features/placement/StickerPlacement', () => ({ StickerPlacement: () => null }));

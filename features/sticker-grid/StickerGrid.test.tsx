@@ -6,8 +6,11 @@ import { buildCamera, buildCollection, buildCollectionItems, buildStickers } fro
 import { purchasePro } from '@/test/entitlement';
 import { buildTextStickers, getCell, listCellTexts, selectCells } from '@/test/gridScreen';
 import { mockBackButton } from '@/test/mockBackButton';
+import '@/test/mockShelf';
 import { pressButton, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 const cameras = ['Home', 'Travel', 'Spare'].map((name, sortIndex) =>
   buildCamera({ name, sortIndex }),

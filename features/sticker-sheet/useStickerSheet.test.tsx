@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { encodePng, renderImage } from '@/imaging/images';
 import { buildCamera, buildCollection, buildCollectionItems, buildStickers } from '@/test/builders';
 import '@/test/mockFlashList';
+import '@/test/mockShelf';
 import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildCamera, buildStickers } from '@/test/builders';
+import '@/test/mockShelf';
 import { pressButton, pressElement } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 async function renderStudio({ stickerCount = 0, ...fields } = {}) {
   const camera = buildCamera({ name: 'Trips', ...fields });

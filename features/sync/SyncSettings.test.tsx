@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { grantPro, purchasePro } from '@/test/entitlement';
+import '@/test/mockShelf';
 import { pressButton, pressControl } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
+
+jest.useFakeTimers();
 
 async function renderSettings({ isPro = true, ...syncState } = {}) {
   const { services, stores } = await loadTestApp();

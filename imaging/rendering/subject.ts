@@ -15,7 +15,7 @@ import { createResourceCache, type TrackResource } from './resources';
 import type { ScratchSurface } from './scratchSurface';
 
 /** The subject's longer side in style units, so that a style looks the same at every resolution. */
-export const SUBJECT_SIDE = 512;
+const SUBJECT_SIDE = 512;
 
 const FINE_SIGMA = 1.5;
 const COARSE_SIGMA = 3.4;

@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from '@/domain/geometry';
+import { yieldToEventLoop } from '../scheduling';
 import { createRegionHistograms, type RegionHistograms } from './colorModel';
 import { convertToLab } from './colorSpace';
 import { createRegionGraph, type RegionGraph } from './regionGraph';
@@ -10,7 +11,6 @@ import {
   type PixelSource,
   type Viewport,
 } from './viewport';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 export const SIDES = ['top', 'left', 'right', 'bottom'] as const;
 export type Side = (typeof SIDES)[number];
@@ -28,7 +28,7 @@ export interface Analysis {
 
 const ANALYSIS_PIXEL_COUNT = 36_000;
 /** The mean side of a region, in raster pixels. */
-export const REGION_SIDE = 6;
+const REGION_SIDE = 6;
 
 function findFrameRegions(pixelRegions: Int32Array, { width, height }: Size) {
   const readLine = (start: number, step: number, length: number) =>

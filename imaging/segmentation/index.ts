@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Point } from '@/domain/geometry';
+import { yieldToEventLoop } from '../scheduling';
 import { analyzePhoto, type Analysis } from './analysis';
 import { extendStroke } from './extendStroke';
 import { selectSubject } from './selectSubject';
@@ -8,7 +9,6 @@ import { drawMatte } from './skia/matte';
 import { createMaskSource, createPhotoSource } from './skia/pixelSources';
 import { drawStrokeExtension } from './skia/strokeLayer';
 import type { BrushStroke } from './strokes';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 export type { BrushStroke };
 

@@ -1,4 +1,5 @@
 import type { Rect } from '@/domain/geometry';
+import { yieldToEventLoop } from '../scheduling';
 import type { Analysis } from './analysis';
 import { cutBoundary } from './boundaryCut';
 import { createBrushPrior } from './brushPrior';
@@ -12,7 +13,6 @@ import {
   type PixelSource,
   type Viewport,
 } from './viewport';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 const DETAIL_PIXEL_COUNT = 60_000;
 /** How far the boundary may move, in pixels of the analysis. */

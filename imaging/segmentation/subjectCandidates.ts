@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../scheduling';
 import { SIDES, type Analysis, type Side } from './analysis';
 import {
   createAffinityMeter,
@@ -6,7 +7,6 @@ import {
   type Seeds,
 } from './positionPrior';
 import { createRegionCutter } from './regionCut';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 const PRIOR_WEIGHTS = { geodesic: 2, radial: 0.5 };
 /** The weight in the background's color model of a region that is not on the frame. */

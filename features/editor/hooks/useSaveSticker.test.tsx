@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCamera, buildStickers } from '@/test/builders';
 import { grantPro, purchasePro } from '@/test/entitlement';
+import '@/test/mockShelf';
 import {
   openNewStickerEditor,
   openSavedStickerEditor,
@@ -8,6 +9,8 @@ import {
   saveToCurrentCamera,
 } from '@/test/openEditorScreen';
 import { getButton, pressButton, pressControl } from '@/test/pressButton';
+
+jest.useFakeTimers();
 
 const cameras = [buildCamera({ name: 'First' }), buildCamera({ name: 'Second', sortIndex: 1 })];
 
