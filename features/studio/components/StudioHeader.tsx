@@ -41,7 +41,7 @@ export function StudioHeader({ camera, stickerCount, scene }: StudioHeaderProps)
   const [shareCamera, isSharing] = useAction(async () => {
     if (!scene) return;
     const bytes = await scene.capturePng();
-    await sharing.sharePngs([{ fileName: createFileName(camera.name), bytes }]);
+    await sharing.sharePng({ fileName: createFileName(camera.name), bytes });
   });
 
   const [deleteCamera] = useAction(async () => {
