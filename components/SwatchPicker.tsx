@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, SWATCH_COLORS, type SwatchName } from '@/constants';
+import { MIN_TOUCH_SIZE, RADIUS, SWATCH_COLORS, type SwatchName } from '@/constants';
 import { createThemedStyles } from '@/context/theme';
 import { Touchable } from './Touchable';
 
@@ -70,8 +70,8 @@ export function SwatchPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.md },
-  row: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACING.md },
+  scroller: { flexGrow: 0 },
+  row: { flexGrow: 1, justifyContent: 'space-between' },
   ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
