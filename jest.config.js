@@ -33,6 +33,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core unused, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     // Only the app shell and the device services depend on the platform.
