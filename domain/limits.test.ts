@@ -57,6 +57,10 @@ test('over the limit, adding to an empty camera is refused with what to remove',
   });
 });
 
+test('a second camera is refused while the first is over the limit', () => {
+  expect(checkAddCamera(buildShelf(25).library)).toMatchObject({ kind: 'overLimit' });
+});
+
 test('over the limit, a move into a camera with room is allowed', () => {
   const { library, cameras, stickerIds } = buildShelf(26, 0, 0, 0);
 

@@ -4,6 +4,8 @@ import { buildCamera, buildSticker } from '@/test/builders';
 import { getButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
+jest.useFakeTimers();
+
 const CAMERA = buildCamera({ name: 'Trips' });
 const STICKER = buildSticker({ cameraId: CAMERA.id });
 

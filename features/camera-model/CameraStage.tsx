@@ -1,12 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useServices } from '@/context/services';
@@ -15,15 +7,13 @@ import { CameraCanvas } from './components/CameraCanvas';
 import { useCameraView } from './hooks/useCameraView';
 import { createRotationGesture, createTapGesture } from './utils/gestures';
 
-export interface CameraStageProps {
+interface CameraStageProps {
   camera: Camera;
   stickers: readonly Sticker[];
   onStickerPress?(stickerId: string): void;
   /** Turns the camera to this sticker's face, and lands the sticker with a spring and a haptic. */
   landingStickerId?: string;
   onLandingEnd?(): void;
-  /** Shown in place of the model if GL fails to start. Defaults to a flat picture of the camera. */
-  fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 

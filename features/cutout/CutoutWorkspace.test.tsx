@@ -37,13 +37,20 @@ describe('selecting', () => {
     expect([getRouteName(), getDraft().step]).toEqual(['Editor', 'editor']);
   });
 
-  test('a hold plays a haptic and shows progress until the subject is found', async () => {
+  test('a hold plays a haptic', async () => {
+    const { services } = await openCutoutScreen();
+
+    await liftSubject();
+
+    expect(services.haptics.playHaptic).toHaveBeenCalledWith('impact');
+  });
+
+  test('a hold shows progress until the subject is found', async () => {
     const { services } = await openCutoutScreen();
     services.segmentation.segmentSubject = () => new Promise(() => undefined);
 
     await holdStage(STAGE_CENTER);
 
-    expect(services.haptics.playHaptic).toHaveBeenCalledWith('impact');
     expect(screen.getByText('Finding your subject…')).toBeOnTheScreen();
   });
 

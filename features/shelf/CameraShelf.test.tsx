@@ -5,6 +5,9 @@ import { grantPro } from '@/test/entitlement';
 import { pressButton } from '@/test/pressButton';
 import { loadTestApp, renderScreen } from '@/test/renderScreen';
 
+// A gesture calls JavaScript through a microtask.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 const CAMERAS = ['First', 'Second'].map((name, sortIndex) => buildCamera({ name, sortIndex }));
 
 async function renderShelf(records = {}) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_STYLE } from '@/domain/style';
 import '@/test/mockShelf';
 import { readImageFile } from '@/test/photoFixtures';
@@ -179,6 +179,15 @@ describe('deleting', () => {
     await pressButton('Delete');
 
     expect(getLibrary().stickers.get(sticker.id).deleted).toBe(true);
+    expect(getRouteName()).toBe('Shelf');
+  });
+
+  test('a deletion elsewhere closes both the original photo and the screen below it', async () => {
+    const { stores, sticker, getRouteName } = await renderDetail();
+    await pressButton('View original');
+
+    await act(() => stores.library.deleteStickers([sticker.id]));
+
     expect(getRouteName()).toBe('Shelf');
   });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { selectCollections, selectCollectionStickers } from '@/domain/collections';
 import type { Sticker } from '@/domain/records';
 import { selectCameraStickers, selectStickers } from '@/domain/selectors';
@@ -132,6 +133,18 @@ describe('batch actions', () => {
     expect(selectStickers(getLibrary())).toHaveLength(3);
     await pressButton('Delete');
     expect(listCellTexts()).toEqual(['Dog']);
+  });
+
+  test('deletes a sticker whose missing image shows a placeholder', async () => {
+    const { getLibrary } = await renderGrid([cat]);
+    for (const image of getCell('Cat').findAllByType(Image)) fireEvent(image, 'error');
+    expect(screen.getByLabelText('Image missing')).toBeOnTheScreen();
+
+    await selectCells('Cat');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(selectStickers(getLibrary())).toEqual([]);
   });
 
   test('does not delete a selected sticker that a chip hides', async () => {

@@ -27,14 +27,19 @@ test('with sync off, neither the cloud nor the connectivity is queried', async (
   expect(app.connectivitySpy).not.toHaveBeenCalled();
 });
 
-test('turning sync on uploads the library and records the time', async () => {
+test('turning sync on uploads the library', async () => {
+  const app = await launchSyncedApp();
+
+  expect(app.listCloudFiles()).not.toEqual([]);
+});
+
+test('a finished sync records its time', async () => {
   const app = await launchSyncedApp();
 
   expect(app.sync.getState()).toMatchObject({
     status: 'upToDate',
     lastSyncAt: expect.any(Number),
   });
-  expect(app.listCloudFiles()).not.toEqual([]);
 });
 
 test('an idle app does not poll', async () => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Canvas } from '@react-three/fiber';
-import { useReducer, useState, type ReactNode } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -19,8 +19,7 @@ import { SceneRenderer, type SceneContent } from './SceneRenderer';
 interface CameraCanvasProps extends Omit<SceneContent, 'appearance'> {
   camera: Camera;
   gesture: ComposedGesture;
-  /** Shown in place of the model if GL fails to start. Defaults to a flat picture. */
-  fallback?: ReactNode;
+  /** Called if GL fails to start, when a flat picture replaces the model. */
   onFailure?(): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,14 +27,7 @@ interface CameraCanvasProps extends Omit<SceneContent, 'appearance'> {
 const ROTATION_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Shows the model. Only the focused screen has a canvas: Android destroys a hidden GL context. */
-export function CameraCanvas({
-  camera,
-  gesture,
-  fallback,
-  onFailure,
-  style,
-  ...content
-}: CameraCanvasProps) {
+export function CameraCanvas({ camera, gesture, onFailure, style, ...content }: CameraCanvasProps) {
   const { t } = useTranslation();
   const { documentFiles } = useServices();
   const isFocused = useIsFocused();
@@ -55,7 +47,11 @@ export function CameraCanvas({
   }
 
   if (hasFailed)
-    return <View style={style}>{fallback ?? <ModelUnavailable camera={camera} />}</View>;
+    return (
+      <View style={style}>
+        <ModelUnavailable camera={camera} />
+      </View>
+    );
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants';
 import { useLibrary } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
+import { findLiveRecord } from '@/domain/selectors';
 import { areStylesEqual, DEFAULT_STYLE } from '@/domain/style';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
@@ -27,7 +28,9 @@ export function DraftEditor({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const windowWidth = useWindowDimensions().width;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const savedSticker = useLibrary((library) => library.stickers.get(draft.stickerId ?? ''));
+  const savedSticker = useLibrary((library) =>
+    findLiveRecord(library.stickers, draft.stickerId ?? ''),
+  );
   const { source, hasFailed, retryLoad } = useEditorSource(draft);
   const controls = useStyleHistory(draft.style);
   const { saveSticker, isWriting } = useSaveSticker(draft, savedSticker);

@@ -24,8 +24,11 @@ interface SaveRequest {
   cameraId: string;
 }
 
-/** `editedRecord` is the record of `draft.stickerId`, if any. */
-export function useSaveSticker(draft: Draft, editedRecord: Sticker | undefined) {
+/**
+ * `savedSticker` is the live sticker that `draft` edits. Without one, a new sticker is saved, which
+ * also keeps an edit whose sticker sync has deleted.
+ */
+export function useSaveSticker(draft: Draft, savedSticker: Sticker | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documentFiles, fonts, haptics } = useServices();
@@ -35,8 +38,6 @@ export function useSaveSticker(draft: Draft, editedRecord: Sticker | undefined) 
   const listCameraOptions = useCameraOptions();
   const currentCamera = useCurrentCamera();
   const [isWriting, setIsWriting] = useState(false);
-  // Sync can delete the sticker during the edit, which is then saved as a new sticker.
-  const savedSticker = editedRecord?.deleted ? undefined : editedRecord;
 
   function chooseCamera(): Promise<string | undefined> {
     return showSheet<string>({ title: t('editor.chooseCamera') }, (close) => (
