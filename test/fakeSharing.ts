@@ -15,7 +15,6 @@ export function createFakeSharing(): FakeSharing {
     copiedFiles: [],
     photosAccess: 'granted',
     sharePng: async (file) => void fake.sharedFiles.push(file),
-    sharePngs: async (files) => void fake.sharedFiles.push(...files),
     async saveToPhotos(file) {
       if (fake.photosAccess === 'denied') return 'denied';
       fake.savedFiles.push(file);

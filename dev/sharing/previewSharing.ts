@@ -25,7 +25,6 @@ export function createPreviewSharing(): PreviewSharing {
   return {
     store,
     sharePng: async (file) => downloadFile(file),
-    sharePngs: async (files) => files.forEach(downloadFile),
     async saveToPhotos(file) {
       if (store.getState().photosAccess === 'denied') return 'denied';
       downloadFile(file);

@@ -7,7 +7,6 @@ export interface PngFile {
 export interface SharingService {
   /** Opens the share sheet, and resolves when it has closed. */
   sharePng(file: PngFile): Promise<void>;
-  sharePngs(files: readonly [PngFile]): Promise<void>;
   /** Adds the file to the photo library. Asks for add-only permission if it is needed. */
   saveToPhotos(file: PngFile): Promise<'saved' | 'denied'>;
   copyToClipboard(file: PngFile): Promise<void>;

@@ -31,9 +31,6 @@ export function createDeviceSharing({ cacheFiles }: StorageServices): SharingSer
   }
 
   return {
-    sharePngs([file]) {
-      return this.sharePng(file);
-    },
     async sharePng(file) {
       // An Android app may read a file after the sheet has closed, so it stays until the next share.
       await cacheFiles.removeDirectory(SHARE_DIRECTORY);
