@@ -256,3 +256,17 @@ test('a photo that could not be read opens after "Try again"', async () => {
   expect(await screen.findByText('Press and hold your subject')).toBeOnTheScreen();
   warn.mockRestore();
 });
+
+test('closing a photo that could not be read asks before it discards the draft', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const { services, stores } = await loadTestApp();
+  await stores.draft.startDraft(await importTestPhoto(services));
+  jest.spyOn(services.documentFiles, 'readBytes').mockRejectedValueOnce(new Error('Read failed.'));
+  await renderScreen(services, 'Cutout');
+  await screen.findByText('Couldn’t open this photo');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  warn.mockRestore();
+});

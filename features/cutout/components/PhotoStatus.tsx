@@ -21,7 +21,8 @@ export function PhotoStatus({ draft, status, onRetry }: PhotoStatusProps) {
   const { colors } = useTheme();
   useDraftExitGuard({
     isFirstScreen: draft.stickerId === null,
-    hasChanges: draft.maskPath !== null,
+    // After a failed load, the draft may have strokes that could not be read.
+    hasChanges: status === 'failed' || draft.maskPath !== null,
   });
 
   return (
