@@ -15,6 +15,8 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    // Reading a global through Jest's sandbox is slow in pixel loops.
+    sandboxInjectedGlobals: ['Math'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/.cache'],

@@ -212,6 +212,20 @@ describe('leaving a new sticker', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     expect(getRouteName()).toBe('Cutout');
   });
+
+  test.each([
+    { choice: 'Discard', hasDraft: false },
+    { choice: 'Finish later', hasDraft: true },
+  ])('"$choice" leaves the screen with hasDraft $hasDraft', async ({ choice, hasDraft }) => {
+    const { getRouteName, getDraft } = await openCutoutScreen();
+    await liftSubject();
+    await pressButton('Close');
+
+    await pressButton(choice);
+
+    await waitFor(() => expect(getRouteName()).toBe('Shelf'));
+    expect(getDraft() !== null).toBe(hasDraft);
+  });
 });
 
 describe('refining a saved sticker', () => {

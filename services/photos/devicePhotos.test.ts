@@ -82,6 +82,13 @@ describe('picking', () => {
     expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test('a photo picked under limited access, which has no asset ID, is accepted', async () => {
+    const asset = { ...ASSET, assetId: null, fileName: null };
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
+
+    expect(await photos.pickPhoto('library')).toMatchObject({ status: 'picked', photo: ASSET });
+  });
+
   test('a camera photo without an EXIF date was taken now', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue(PICKED_RESULT);
     const startTime = Date.now();

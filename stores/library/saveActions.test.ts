@@ -49,6 +49,17 @@ test('two saves at once cannot both take the last free slot', async () => {
   expect(results.map(({ status }) => status)).toEqual(['done', 'blocked']);
 });
 
+test.each([0, 2000])('a save writes two keys beside %d other stickers', async (stickerCount) => {
+  const { store, storage, camera } = await openLibraryWithSticker({ isPro: true });
+  const stickers = buildStickers(stickerCount, { cameraId: camera.id });
+  await store.runTransaction(({ commitChanges }) => commitChanges({ stickers }));
+  const multiSet = jest.spyOn(storage.keyValueStorage, 'multiSet');
+
+  await store.addSticker(buildNewSticker(storage, { cameraId: camera.id }));
+
+  expect(multiSet.mock.calls.map(([entries]) => entries.length)).toEqual([2]);
+});
+
 test('a free user cannot save Pro styling', async () => {
   const { store, storage, camera } = await openLibraryWithSticker();
 

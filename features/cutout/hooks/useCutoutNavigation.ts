@@ -9,10 +9,10 @@ import { useStore } from 'zustand';
 import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/useAction';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
 import type { CutoutSession, CutoutState } from '../session/cutoutSession';
 import { listChangedLayers } from '../session/layers';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
   return (

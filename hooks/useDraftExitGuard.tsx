@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DraftExitChoices, type DraftExitChoice } from '@/components/DraftExitChoices';
+import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useStores } from '@/context/stores';
 import { useAction } from './useAction';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface DraftExitGuardOptions {
   /** True on the draft's first screen: Cutout for a new sticker, Editor for a saved one. */
@@ -9,15 +11,21 @@ interface DraftExitGuardOptions {
   hasChanges: boolean;
 }
 
-/** Discards the draft when its first screen is left, after a confirmation if it has changes. */
+/** Discards the draft when its first screen is left. If it has changes, the user may keep it. */
 export function useDraftExitGuard({ isFirstScreen, hasChanges }: DraftExitGuardOptions): void {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
+  const { showDialog } = useOverlays();
   const { draft } = useStores();
 
   const [confirmExit] = useAction(async (action: NavigationAction) => {
-    if (hasChanges && !(await confirmDiscard())) return;
-    await draft.discardDraft();
+    const choice = hasChanges
+      ? await showDialog<DraftExitChoice>({ title: t('common.discardDraft.title') }, (close) => (
+          <DraftExitChoices onAnswer={close} />
+        ))
+      : 'discard';
+    if (!choice) return;
+    if (choice === 'discard') await draft.discardDraft();
     navigation.dispatch(action);
   });
 
