@@ -10,6 +10,7 @@ import { resolveFilterId } from '@/domain/filterTiers';
 import type { Rect } from '@/domain/geometry';
 import { renderImage } from '../images';
 import {
+  copyImageToRect,
   createImageShader,
   createPaint,
   drawImageInRect,
@@ -127,16 +128,15 @@ function drawMaterial(context: DrawContext): void {
   coverRect(context, resampleShader(context, finish, bodyBounds, scale), bodyBounds);
 }
 
-function drawShadow({ canvas, scene, track }: DrawContext): void {
+function drawShadow({ canvas, scene }: DrawContext): void {
   const { style, silhouette, shadowOffset, coveredRegion } = scene;
   if (style.shadowOpacity === 0 || !silhouette) return;
-  const paint = createPaint(track, { opacity: style.shadowOpacity });
   const rect = offsetRect(silhouette.rect, shadowOffset.x, shadowOffset.y);
   if (coveredRegion) canvas.clipPath(coveredRegion, ClipOp.Difference, false);
-  drawImageInRect(canvas, silhouette.image, rect, paint);
+  copyImageToRect(canvas, silhouette.image, rect, style.shadowOpacity);
 }
 
-/** Draws the live preview, the saved PNG and every thumbnail. */
+/** Draws the live preview, the saved PNG and every thumbnail. `canvas` must be transparent. */
 export function drawSticker(canvas: SkCanvas, scene: Scene, viewport: Viewport): void {
   runWithResources((track) => {
     const context = { canvas, scene, viewport, track };

@@ -1,9 +1,9 @@
 import {
+  BlendMode,
   FilterMode,
   MipmapMode,
   Skia,
   TileMode,
-  type BlendMode,
   type SkCanvas,
   type SkColorFilter,
   type SkImage,
@@ -84,6 +84,13 @@ export function drawImageInRect(
 ): void {
   const source = { x: 0, y: 0, ...getImageSize(image) };
   canvas.drawImageRectOptions(image, source, rect, FilterMode.Linear, MipmapMode.Nearest, paint);
+}
+
+/** Replaces the pixels in `rect`, which is faster than blending with an empty canvas. */
+export function copyImageToRect(canvas: SkCanvas, image: SkImage, rect: Rect, opacity = 1): void {
+  runWithResources((track) =>
+    drawImageInRect(canvas, image, rect, createPaint(track, { opacity, blendMode: BlendMode.Src })),
+  );
 }
 
 /** Returns a shader that shows `image` in `rect` and repeats its edge pixels outside it. */

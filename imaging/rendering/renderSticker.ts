@@ -3,9 +3,10 @@ import { limitSize } from '@/domain/geometry';
 import type { StickerStyle } from '@/domain/records';
 import { THUMBNAIL_SIDE, type RenderedSticker } from '@/domain/renderedSticker';
 import { normalizeStyle } from '@/domain/style';
-import { encodePng, getImageSize, renderImage, resizeImage } from '../images';
+import { encodePng, getImageSize, renderImage } from '../images';
 import { createImageFromPixels, padPixels, readPixels } from '../pixels';
 import { createCutout } from './cutout';
+import { copyImageToRect } from './drawing';
 import { drawSticker } from './drawSticker';
 import { inflateRect, roundOutRect, scaleRect } from './rects';
 import { runWithResources } from './resources';
@@ -40,7 +41,10 @@ export function encodeScene(scene: Scene): RenderedSticker {
   return runWithResources((track) => {
     const image = track(renderScene(scene));
     const size = getImageSize(image);
-    const thumbnail = track(resizeImage(image, limitSize(size, THUMBNAIL_SIDE)));
+    const thumbnailRect = { x: 0, y: 0, ...limitSize(size, THUMBNAIL_SIDE) };
+    const thumbnail = track(
+      renderImage(thumbnailRect, (canvas) => copyImageToRect(canvas, image, thumbnailRect)),
+    );
     return { ...size, pngBytes: encodePng(image), thumbnailBytes: encodePng(thumbnail) };
   });
 }

@@ -3,6 +3,7 @@ import type { Rect } from '@/domain/geometry';
 import { getImageSize, renderImage } from '../images';
 import { measureColors, type ColorStatistics } from './colors';
 import {
+  copyImageToRect,
   createImageShader,
   createRuntimeShader,
   drawBlurred,
@@ -52,7 +53,7 @@ export function createSubject(cutout: SkImage) {
     getContour: (scratchSurface: ScratchSurface): SkPath =>
       contourCache.getValue([], () =>
         scratchSurface.traceShape(rect, CONTOUR_OPTIONS, (canvas) =>
-          drawImageInRect(canvas, cutout, rect),
+          copyImageToRect(canvas, cutout, rect),
         ),
       ),
 
