@@ -82,7 +82,7 @@ export const sourcePhotoSchema = z.object({
   origin: z.enum(PHOTO_ORIGINS),
 });
 
-export const collectionSchema = z.object({
+const collectionSchema = z.object({
   ...versionedFields,
   name: nameSchema,
   coverStickerId: idSchema.nullable(),
@@ -90,7 +90,7 @@ export const collectionSchema = z.object({
 });
 
 /** Each addition has its own ID, so the tombstone of an earlier removal does not undo it. */
-export const collectionItemSchema = z.object({
+const collectionItemSchema = z.object({
   ...versionedFields,
   collectionId: idSchema,
   stickerId: idSchema,

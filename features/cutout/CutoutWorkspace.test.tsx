@@ -257,13 +257,17 @@ describe('refining a saved sticker', () => {
   });
 });
 
-test('a photo that could not be read opens after "Try again"', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+async function openUnreadablePhoto() {
   const { services, stores } = await loadTestApp();
   await stores.draft.startDraft(await importTestPhoto(services));
   jest.spyOn(services.documentFiles, 'readBytes').mockRejectedValueOnce(new Error('Read failed.'));
   await renderScreen(services, 'Cutout');
   await screen.findByText('Couldn’t open this photo');
+}
+
+test('a photo that could not be read opens after "Try again"', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  await openUnreadablePhoto();
 
   await pressButton('Try again');
 
@@ -273,11 +277,7 @@ test('a photo that could not be read opens after "Try again"', async () => {
 
 test('closing a photo that could not be read asks before it discards the draft', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
-  const { services, stores } = await loadTestApp();
-  await stores.draft.startDraft(await importTestPhoto(services));
-  jest.spyOn(services.documentFiles, 'readBytes').mockRejectedValueOnce(new Error('Read failed.'));
-  await renderScreen(services, 'Cutout');
-  await screen.findByText('Couldn’t open this photo');
+  await openUnreadablePhoto();
 
   await pressButton('Close');
 

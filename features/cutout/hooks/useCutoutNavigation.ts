@@ -9,10 +9,10 @@ import { useStore } from 'zustand';
 import { useStores } from '@/context/stores';
 import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/useAction';
+import { useDiscardDialog } from '@/hooks/useDiscardDialog';
 import { useDraftExitGuard } from '@/hooks/useDraftExitGuard';
 import type { CutoutSession, CutoutState } from '../session/cutoutSession';
 import { listChangedLayers } from '../session/layers';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
   return (
@@ -23,7 +23,7 @@ function hasUnappliedEdits({ history, pendingStrokes }: CutoutState): boolean {
 /** Handles both ways out of the screen, and returns the action of "Next". */
 export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
+  const showDiscardDialog = useDiscardDialog();
   const { updateDraft } = useStores().draft;
   const isNewSticker = draft.stickerId === null;
   const hasEdits = useStore(session.store, hasUnappliedEdits);
@@ -39,7 +39,7 @@ export function useCutoutNavigation(session: CutoutSession, draft: Draft) {
 
   const [returnToEditor] = useAction(async (action: NavigationAction) => {
     if (hasUnappliedEdits(session.store.getState())) {
-      if (!(await confirmDiscard())) return;
+      if ((await showDiscardDialog()) !== 'discard') return;
       await session.revertEdits().catch(console.warn);
     }
     updateDraft({ step: 'editor' }).catch(console.warn);

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { DraftExitChoices, type DraftExitChoice } from '@/components/DraftExitChoices';
-import { useOverlays } from '@/context/overlays/OverlayProvider';
 import { useStores } from '@/context/stores';
 import { useAction } from './useAction';
+import { useDiscardDialog } from './useDiscardDialog';
 
 interface DraftExitGuardOptions {
   /** True on the draft's first screen: Cutout for a new sticker, Editor for a saved one. */
@@ -13,17 +11,12 @@ interface DraftExitGuardOptions {
 
 /** Discards the draft when its first screen is left. If it has changes, the user may keep it. */
 export function useDraftExitGuard({ isFirstScreen, hasChanges }: DraftExitGuardOptions): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showDialog } = useOverlays();
+  const showDiscardDialog = useDiscardDialog({ canFinishLater: true });
   const { draft } = useStores();
 
   const [confirmExit] = useAction(async (action: NavigationAction) => {
-    const choice = hasChanges
-      ? await showDialog<DraftExitChoice>({ title: t('common.discardDraft.title') }, (close) => (
-          <DraftExitChoices onAnswer={close} />
-        ))
-      : 'discard';
+    const choice = hasChanges ? await showDiscardDialog() : 'discard';
     if (!choice) return;
     if (choice === 'discard') await draft.discardDraft();
     navigation.dispatch(action);
